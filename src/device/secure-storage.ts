@@ -1,0 +1,6 @@
+/** Keychain or Keystore. A read can reject while the phone is locked. */
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
