@@ -1,0 +1,67 @@
+import type { Amount } from './amount-formats';
+import type { AmountLabel } from './amount-labels';
+import type { Cell } from './cells';
+import { groupAdjacent } from './group-adjacent';
+
+export type LabelledAmount = Amount & {
+  /** Set when the layout leaves no doubt about which text is beside the amount. */
+  label: AmountLabel | null;
+  /** Equals `label`, or is an estimate from columns of unequal length. */
+  probableLabel: AmountLabel | null;
+};
+
+/** Returns the last blocks of `textCells` if they have exactly `rowCount` lines between them. */
+function findMatchingColumn(textCells: Cell[], rowCount: number): Cell[] | null {
+  if (textCells.length < rowCount) return null;
+  const column = textCells.slice(-rowCount);
+  const blocks = groupAdjacent(column, (previous, cell) => previous.blockIndex === cell.blockIndex);
+  const precedingCell = textCells.at(-rowCount - 1);
+  const splitsLabelBlock =
+    precedingCell?.blockIndex === column[0]?.blockIndex &&
+    (precedingCell?.label !== null || column[0]?.label === null || column.at(-1)?.label === null);
+  const joinsUnrelatedBlocks =
+    blocks.length > 1 && blocks.some((block) => block.every(({ label }) => label === null));
+  return splitsLabelBlock || joinsUnrelatedBlocks ? null : column;
+}
+
+/** `group` is a run of texts followed by a run of amounts. */
+function labelGroup(group: Cell[]): LabelledAmount[] {
+  const amounts = group.flatMap(({ amount }) => amount ?? []);
+  if (amounts.length === 0) return [];
+  const textCells = group.filter(({ text }) => text !== '');
+
+  const column = findMatchingColumn(textCells, amounts.length);
+  if (column) {
+    return amounts.map((amount, index) => {
+      const label = column[index]?.label ?? null;
+      return { ...amount, label, probableLabel: label };
+    });
+  }
+
+  // Surplus amounts are item prices above the labels, unless a single label heads a table row.
+  const labels = textCells.flatMap(({ label }) => label ?? []);
+  const offset = textCells.length === 1 ? 0 : Math.min(0, labels.length - amounts.length);
+  return amounts.map((amount, index) => ({
+    ...amount,
+    label: null,
+    probableLabel: labels[index + offset] ?? null,
+  }));
+}
+
+function isSameGroup(previous: Cell, cell: Cell): boolean {
+  const isCompleteRow = ({ text, amount }: Cell): boolean => text !== '' && amount !== null;
+  if (isCompleteRow(previous) || isCompleteRow(cell)) return false;
+  return previous.amount === null || cell.amount !== null;
+}
+
+/** Lists the amounts of `cells` in order, each with the label of its row. */
+export function labelAmounts(cells: Cell[]): LabelledAmount[] {
+  return groupAdjacent(cells, isSameGroup).flatMap(labelGroup);
+}
+
+/** Lists the cents of the amounts that probably have one of `labels`. */
+export function selectValues(amounts: LabelledAmount[], labels: AmountLabel[]): number[] {
+  return amounts
+    .filter(({ probableLabel }) => probableLabel !== null && labels.includes(probableLabel))
+    .map(({ cents }) => cents);
+}
