@@ -1,0 +1,74 @@
+"""The email interface and its SMTP implementation."""
+
+import logging
+from dataclasses import dataclass
+from email.headerregistry import Address
+from email.message import EmailMessage
+from email.utils import formatdate, make_msgid
+from typing import Protocol
+
+import aiosmtplib
+
+from paperbark.core.errors import ServiceUnavailableError
+from paperbark.core.settings import ProductionSettings
+
+logger = logging.getLogger(__name__)
+
+SMTP_TIMEOUT_SECONDS = 10
+
+
+@dataclass(frozen=True)
+class Email:
+    to: str
+    subject: str
+    body: str
+
+
+class EmailSender(Protocol):
+    async def send_email(self, email: Email) -> None:
+        """Raise ServiceUnavailableError if a later attempt could succeed."""
+
+
+class SmtpEmailSender:
+    def __init__(self, settings: ProductionSettings) -> None:
+        self._settings = settings
+
+    async def send_email(self, email: Email) -> None:
+        settings = self._settings
+        password = settings.smtp_password
+        try:
+            await aiosmtplib.send(
+                self._build_message(email),
+                # Parsing the To header would decode an encoded word into another address.
+                recipients=[email.to],
+                hostname=settings.smtp_host,
+                port=settings.smtp_port,
+                username=settings.smtp_username,
+                password=password.get_secret_value() if password else None,
+                use_tls=settings.smtp_security == "tls",
+                start_tls=settings.smtp_security == "starttls",
+                timeout=SMTP_TIMEOUT_SECONDS,
+            )
+        except (aiosmtplib.SMTPException, OSError) as error:
+            logger.warning("SMTP delivery failed", exc_info=True)
+            if not _is_undeliverable_address(error):
+                raise ServiceUnavailableError("The email server is unavailable") from error
+
+    def _build_message(self, email: Email) -> EmailMessage:
+        sender = Address(self._settings.email_from.name, addr_spec=self._settings.email_from.email)
+        message = EmailMessage()
+        message["From"] = sender
+        message["To"] = email.to
+        message["Subject"] = " ".join(email.subject.split())
+        message["Date"] = formatdate(usegmt=True)
+        message["Message-ID"] = make_msgid(domain=sender.domain)
+        message["Auto-Submitted"] = "auto-generated"
+        message.set_content(email.body)
+        return message
+
+
+def _is_undeliverable_address(error: Exception) -> bool:
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return all(refusal.code >= 500 for refusal in error.recipients)
+    # Raised for a non-ASCII address when the server lacks SMTPUTF8.
+    return isinstance(error, aiosmtplib.SMTPNotSupported)

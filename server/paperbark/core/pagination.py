@@ -1,0 +1,73 @@
+"""Keyset pagination with opaque cursors."""
+
+import base64
+from datetime import datetime
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import AwareDatetime, Field, TypeAdapter
+from sqlalchemy import tuple_
+from sqlalchemy.orm import InstrumentedAttribute
+
+from paperbark.core.database import AnySelect, Database
+from paperbark.core.errors import FieldError, ValidationFailedError
+from paperbark.core.schemas import ApiModel
+
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 100
+
+ItemT = TypeVar("ItemT", bound=ApiModel)
+PositionT = TypeVar("PositionT")
+
+# The bounds keep the conversion to UTC from overflowing on a forged cursor.
+_CursorTime = Annotated[AwareDatetime, Field(gt="1970-01-01T00:00Z", lt="9999-01-01T00:00Z")]
+_TIME_POSITION_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[_CursorTime, UUID])
+
+
+class PageQuery(ApiModel):
+    cursor: Annotated[str | None, Field(max_length=200)] = None
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None = None
+
+    @classmethod
+    def model_parametrized_name(cls, params: tuple[Any, ...]) -> str:
+        """Name Page[DocumentResponse] DocumentListResponse in the OpenAPI document."""
+        return f"{params[0].__name__.removesuffix('Response')}ListResponse"
+
+
+def encode_cursor(adapter: TypeAdapter[PositionT], position: PositionT) -> str:
+    return base64.urlsafe_b64encode(adapter.dump_json(position)).decode()
+
+
+def decode_cursor(adapter: TypeAdapter[PositionT], cursor: str) -> PositionT:
+    try:
+        return adapter.validate_json(base64.urlsafe_b64decode(cursor))
+    except ValueError as error:
+        message = "cursor is not a nextCursor value of this list"
+        field_error = FieldError(field="cursor", code="invalid_cursor", message=message)
+        raise ValidationFailedError([field_error]) from error
+
+
+async def fetch_page(
+    database: Database,
+    item_type: type[ItemT],
+    statement: AnySelect,
+    sort_key: tuple[InstrumentedAttribute[datetime | None], InstrumentedAttribute[UUID]],
+    query: PageQuery,
+) -> Page[ItemT]:
+    """Fetch one page, descending by sort_key, whose two columns are fields of item_type."""
+    time_column, id_column = sort_key
+    if query.cursor:
+        position = decode_cursor(_TIME_POSITION_ADAPTER, query.cursor)
+        statement = statement.where(tuple_(time_column, id_column) < position)
+    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
+    items = await database.fetch_all(item_type, statement)
+    if len(items) <= query.limit:
+        return Page(items=items)
+    last_item = items[query.limit - 1]
+    position = (getattr(last_item, time_column.key), getattr(last_item, id_column.key))
+    return Page(items=items[:-1], next_cursor=encode_cursor(_TIME_POSITION_ADAPTER, position))

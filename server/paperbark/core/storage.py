@@ -1,0 +1,95 @@
+"""The object storage interface and its S3 implementation."""
+
+import logging
+from collections.abc import AsyncIterator, Callable
+from contextlib import closing
+from typing import IO, TYPE_CHECKING, Protocol, TypeVar
+
+from anyio import CapacityLimiter, to_thread
+from botocore.config import Config
+from botocore.exceptions import BotoCoreError, ClientError
+from botocore.response import StreamingBody
+
+from paperbark.core.errors import ServiceUnavailableError
+
+if TYPE_CHECKING:
+    from types_boto3_s3 import S3Client
+
+logger = logging.getLogger(__name__)
+
+CHUNK_SIZE_BYTES = 256 * 1024
+MAX_CONCURRENT_S3_CALLS = 32
+S3_CLIENT_CONFIG = Config(
+    connect_timeout=3,
+    read_timeout=15,
+    retries={"mode": "standard", "total_max_attempts": 2},
+    max_pool_connections=MAX_CONCURRENT_S3_CALLS,
+)
+
+ResultT = TypeVar("ResultT")
+
+
+class ObjectStorage(Protocol):
+    """Every method raises ServiceUnavailableError when the storage fails."""
+
+    async def put_object(self, key: str, file: IO[bytes], content_type: str) -> None:
+        """Store file from its start, replacing any object at key."""
+
+    async def open_object(self, key: str) -> AsyncIterator[bytes]:
+        """Return the object's chunks. A missing object fails here, before the first chunk."""
+
+    async def delete_objects(self, prefix: str) -> None:
+        """Delete every object under prefix, which ends with a slash."""
+
+    async def check_availability(self) -> None: ...
+
+
+class S3ObjectStorage:
+    def __init__(self, client: "S3Client", bucket: str) -> None:
+        self._client = client
+        self._bucket = bucket
+        # With its own limiter, a stalled S3 cannot occupy the threads that other work needs.
+        self._thread_limiter = CapacityLimiter(MAX_CONCURRENT_S3_CALLS)
+
+    async def put_object(self, key: str, file: IO[bytes], content_type: str) -> None:
+        file.seek(0)
+        # put_object streams the file, whereas upload_fileobj buffers its parts in memory.
+        await self._run_in_thread(
+            lambda: self._client.put_object(
+                Bucket=self._bucket,
+                Key=key,
+                Body=file,
+                ContentType=content_type,
+                ServerSideEncryption="AES256",
+            )
+        )
+
+    async def open_object(self, key: str) -> AsyncIterator[bytes]:
+        response = await self._run_in_thread(
+            lambda: self._client.get_object(Bucket=self._bucket, Key=key)
+        )
+        return self._read_chunks(response["Body"])
+
+    async def delete_objects(self, prefix: str) -> None:
+        def delete_listed_objects() -> None:
+            paginator = self._client.get_paginator("list_objects_v2")
+            for listing in paginator.paginate(Bucket=self._bucket, Prefix=prefix):
+                for entry in listing.get("Contents", []):
+                    self._client.delete_object(Bucket=self._bucket, Key=entry["Key"])
+
+        await self._run_in_thread(delete_listed_objects)
+
+    async def check_availability(self) -> None:
+        await self._run_in_thread(lambda: self._client.head_bucket(Bucket=self._bucket))
+
+    async def _read_chunks(self, body: StreamingBody) -> AsyncIterator[bytes]:
+        with closing(body):
+            while chunk := await self._run_in_thread(lambda: body.read(CHUNK_SIZE_BYTES)):
+                yield chunk
+
+    async def _run_in_thread(self, operation: Callable[[], ResultT]) -> ResultT:
+        try:
+            return await to_thread.run_sync(operation, limiter=self._thread_limiter)
+        except (BotoCoreError, ClientError) as error:
+            logger.warning("S3 call failed", extra={"reason": str(error)})
+            raise ServiceUnavailableError("The object storage is unavailable") from error
