@@ -1,0 +1,13 @@
+from alembic import command
+from alembic.config import Config
+
+
+def create_alembic_config(database_url: str) -> Config:
+    """Configure Alembic without alembic.ini, which an installed wheel does not have."""
+    config = Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "paperbark:migrations")
+    return config
+
+
+def upgrade_database(database_url: str) -> None:
+    command.upgrade(create_alembic_config(database_url), "head")
