@@ -1,0 +1,34 @@
+"""Session tokens: JWTs that name a user and a session row."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+import jwt
+
+from paperbark.core.errors import UnauthenticatedError
+from paperbark.core.settings import Settings
+
+_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True)
+class SessionClaims:
+    user_id: UUID
+    session_id: UUID
+
+
+def encode_session_token(settings: Settings, claims: SessionClaims, expires_at: datetime) -> str:
+    payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": expires_at}
+    return jwt.encode(payload, settings.secret_key.get_secret_value(), _ALGORITHM)
+
+
+def decode_session_token(settings: Settings, token: str) -> SessionClaims:
+    try:
+        # The session row decides expiry, so an old token still learns of its account's deletion.
+        payload = jwt.decode(
+            token, settings.secret_key.get_secret_value(), [_ALGORITHM], {"verify_exp": False}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError("The session token is missing or invalid") from error
+    return SessionClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
