@@ -1,0 +1,56 @@
+"""Renders JPEG thumbnails.
+
+As a program, it reads the file on standard input and writes the thumbnail to standard output. Its
+argument is `pdf` or `image`. It imports nothing from the server, so that it starts quickly.
+"""
+
+import io
+import sys
+from typing import IO
+
+import pypdfium2
+from PIL import Image, ImageOps
+from pillow_heif import register_heif_opener
+from pypdfium2.raw import FPDF_ERR_PASSWORD
+
+IMAGE_THUMBNAIL_EDGE_PIXELS = 480
+# The app cannot draw a PDF, so this thumbnail is also the preview in its detail view.
+PDF_THUMBNAIL_EDGE_PIXELS = 1200
+PASSWORD_REQUIRED_EXIT_CODE = 3
+
+
+def render_image_thumbnail(content: IO[bytes]) -> bytes:
+    with Image.open(content, formats=["JPEG", "PNG", "HEIF"]) as image:
+        image.thumbnail((IMAGE_THUMBNAIL_EDGE_PIXELS, IMAGE_THUMBNAIL_EDGE_PIXELS))
+        return _encode_jpeg(ImageOps.exif_transpose(image))
+
+
+def render_pdf_thumbnail(content: IO[bytes]) -> bytes:
+    page = pypdfium2.PdfDocument(content)[0]
+    scale = PDF_THUMBNAIL_EDGE_PIXELS / max(page.get_size())
+    return _encode_jpeg(page.render(scale=scale).to_pil())
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    """Draw onto a new white image, which removes transparency and all metadata."""
+    foreground = image.convert("RGBA")
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(foreground, mask=foreground)
+    output = io.BytesIO()
+    canvas.save(output, "JPEG", quality=80)
+    return output.getvalue()
+
+
+def main() -> None:
+    register_heif_opener()
+    render_thumbnail = render_pdf_thumbnail if sys.argv[1] == "pdf" else render_image_thumbnail
+    try:
+        sys.stdout.buffer.write(render_thumbnail(sys.stdin.buffer))
+    except pypdfium2.PdfiumError as error:
+        if error.err_code == FPDF_ERR_PASSWORD:
+            sys.exit(PASSWORD_REQUIRED_EXIT_CODE)
+        raise
+
+
+if __name__ == "__main__":
+    main()
