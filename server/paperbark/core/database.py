@@ -68,7 +68,9 @@ class Database:
         result = await self.execute(statement)
         labels = list(map(str, result.keys()))
         return [
-            model_type.model_validate(dict(zip(labels, row, strict=True)), by_alias=False)
+            model_type.model_validate(
+                dict(zip(labels, row, strict=True)), by_alias=False, by_name=True
+            )
             for row in result.all()
         ]
 

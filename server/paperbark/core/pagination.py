@@ -2,7 +2,7 @@
 
 import base64
 from datetime import datetime
-from typing import Annotated, Any, Generic, TypeVar
+from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
@@ -32,11 +32,6 @@ class PageQuery(ApiModel):
 class Page(ApiModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None = None
-
-    @classmethod
-    def model_parametrized_name(cls, params: tuple[Any, ...]) -> str:
-        """Name Page[DocumentResponse] DocumentListResponse in the OpenAPI document."""
-        return f"{params[0].__name__.removesuffix('Response')}ListResponse"
 
 
 def encode_cursor(adapter: TypeAdapter[PositionT], position: PositionT) -> str:
