@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon, type IconName } from '@/src/shared/ui/Icon';
+import { Text } from '@/src/shared/ui/Text';
+import { Touchable } from '@/src/shared/ui/Touchable';
+import type { Tone } from '@/src/theme/colors';
+import { useTheme } from '@/src/theme/ThemeProvider';
+import { radii, sizes, spacing } from '@/src/theme/tokens';
+
+const MIN_MESSAGE_WIDTH = 160;
+
+interface BannerProps {
+  message: string;
+  icon: IconName;
+  tone: Tone;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Banner({ message, icon, tone, action }: BannerProps): ReactNode {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon name={icon} size={20} color={tone} />
+        <Text variant="label" color={tone} style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Text variant="label" color={tone} isBold style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingHorizontal: 14,
+    borderRadius: radii.input,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: spacing.md,
+  },
+  message: { flex: 1 },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/src/shared/ui/Text';
+import type { IconName } from '@/src/shared/ui/Icon';
+import { spacing } from '@/src/theme/tokens';
+
+import { ReceiptIllustration } from './ReceiptIllustration';
+
+interface EmptyStateProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  /** Shown between the title and the message. */
+  detail?: ReactNode;
+  message: string;
+}
+
+/** Centres itself in the available height. The children are the next action. */
+export function EmptyState({ icon, title, detail, message, children }: EmptyStateProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <ReceiptIllustration icon={icon} />
+      <View style={styles.text}>
+        <Text role="heading" variant="title" align="center">
+          {title}
+        </Text>
+        {detail}
+        <Text color="textMuted" align="center">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    paddingVertical: spacing.xxl,
+  },
+  text: { width: '100%', maxWidth: 300, gap: spacing.sm },
+});

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/src/shared/lib/error-message';
+
+import { Banner } from './Banner';
+
+export function RetryBanner({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      message={getErrorMessage(error, t)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}

@@ -1,0 +1,21 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const VISIBILITY_TIMES_MS = { success: 2500, info: 4500, error: 6000 };
+
+export function showToast(
+  type: keyof typeof VISIBILITY_TIMES_MS,
+  message: string,
+  onPress?: () => void,
+): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({
+    type,
+    text1: message,
+    visibilityTime: VISIBILITY_TIMES_MS[type],
+    onPress: () => {
+      Toast.hide();
+      onPress?.();
+    },
+  });
+}

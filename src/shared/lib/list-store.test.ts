@@ -1,0 +1,98 @@
+import { createListStore, type Page } from './list-store';
+
+type TestPage = Page<{ id: string }>;
+
+function createPage(ids: string[], nextCursor: string | null = null): TestPage {
+  return { items: ids.map((id) => ({ id })), nextCursor };
+}
+
+function createTestList() {
+  const requests: { resolve: (page: TestPage) => void; reject: (error: Error) => void }[] = [];
+  const store = createListStore(
+    () => new Promise<TestPage>((resolve, reject) => requests.push({ resolve, reject })),
+  );
+  const { refreshItems, loadMoreItems } = store.getState();
+  const completeWith = (load: () => Promise<void>) => (page: TestPage) => {
+    const completion = load();
+    requests.at(-1)?.resolve(page);
+    return completion;
+  };
+  return {
+    store,
+    requests,
+    refreshWith: completeWith(refreshItems),
+    loadMoreWith: completeWith(loadMoreItems),
+    getIds: () => store.getState().items.map((item) => item.id),
+  };
+}
+
+it('appends the next page', async () => {
+  const list = createTestList();
+  await list.refreshWith(createPage(['a'], 'after-a'));
+
+  await list.loadMoreWith(createPage(['b']));
+
+  expect(list.getIds()).toEqual(['a', 'b']);
+});
+
+it('requests nothing after the last page', async () => {
+  const list = createTestList();
+  await list.refreshWith(createPage(['a']));
+
+  await list.store.getState().loadMoreItems();
+
+  expect(list.requests).toHaveLength(1);
+});
+
+it('keeps later pages when a refresh overlaps the loaded items', async () => {
+  const list = createTestList();
+  await list.refreshWith(createPage(['b', 'c'], 'after-c'));
+  await list.loadMoreWith(createPage(['d']));
+
+  await list.refreshWith(createPage(['a', 'b'], 'after-b'));
+
+  expect(list.getIds()).toEqual(['a', 'b', 'c', 'd']);
+});
+
+it('drops the loaded items when a refresh would leave a gap before them', async () => {
+  const list = createTestList();
+  await list.refreshWith(createPage(['y', 'z']));
+
+  await list.refreshWith(createPage(['a', 'b'], 'after-b'));
+
+  expect(list.store.getState()).toMatchObject(createPage(['a', 'b'], 'after-b'));
+});
+
+it('keeps the loaded items when a refresh fails', async () => {
+  const list = createTestList();
+  await list.refreshWith(createPage(['a']));
+  const refreshError = new Error('network failure');
+
+  const refresh = list.store.getState().refreshItems();
+  list.requests[1]?.reject(refreshError);
+  await refresh;
+
+  expect(list.store.getState()).toMatchObject({ items: [{ id: 'a' }], refreshError });
+});
+
+it('ignores a response that arrives after the response of a later refresh', async () => {
+  const list = createTestList();
+  const earlierRefresh = list.store.getState().refreshItems();
+  await list.refreshWith(createPage(['current']));
+
+  list.requests[0]?.resolve(createPage(['stale']));
+  await earlierRefresh;
+
+  expect(list.getIds()).toEqual(['current']);
+});
+
+it('keeps an update that was made while a refresh was in flight', async () => {
+  const list = createTestList();
+  const refresh = list.store.getState().refreshItems();
+
+  list.store.getState().updateItems((items) => [{ id: 'new' }, ...items]);
+  list.requests[0]?.resolve(createPage(['a']));
+  await refresh;
+
+  expect(list.getIds()).toEqual(['new', 'a']);
+});

@@ -1,0 +1,28 @@
+import { createContext, use, type PropsWithChildren, type ReactNode } from 'react';
+
+import { darkColors, lightColors, type Colors } from './colors';
+
+export type ColorScheme = 'light' | 'dark';
+
+interface Theme {
+  colorScheme: ColorScheme;
+  colors: Colors;
+}
+
+const themes: Record<ColorScheme, Theme> = {
+  light: { colorScheme: 'light', colors: lightColors },
+  dark: { colorScheme: 'dark', colors: darkColors },
+};
+
+const ThemeContext = createContext(themes.light);
+
+export function ThemeProvider({
+  colorScheme,
+  children,
+}: PropsWithChildren<{ colorScheme: ColorScheme }>): ReactNode {
+  return <ThemeContext value={themes[colorScheme]}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}

@@ -1,0 +1,61 @@
+export const lightColors = {
+  background: '#F4F7F2',
+  surface: '#FFFFFF',
+  surfaceBrand: '#0E3F31',
+  surfaceBrandInset: '#2F5A4E',
+  onSurfaceBrand: '#FFFFFF',
+  onSurfaceBrandMuted: '#D5E4DC',
+  primary: '#0E3F31',
+  onPrimary: '#FFFFFF',
+  primaryTint: '#E1EEE5',
+  accent: '#F4CB4E',
+  onAccent: '#1F1A05',
+  text: '#12201A',
+  textMuted: '#4F6359',
+  border: '#DAE5DB',
+  inputBorder: '#7C8F85',
+  success: '#0B6E47',
+  successTint: '#E2F3E9',
+  danger: '#B42323',
+  onDanger: '#FFFFFF',
+  dangerTint: '#FCEBEA',
+  warning: '#8A4705',
+  warningTint: '#FDF1D2',
+  info: '#35598A',
+  infoTint: '#E8EFF9',
+  scrim: '#07130E',
+};
+
+export type ColorName = keyof typeof lightColors;
+export type Colors = Record<ColorName, string>;
+
+/** A colour that has a matching tint for its background. */
+export type Tone = 'primary' | 'success' | 'danger' | 'warning' | 'info';
+
+export const darkColors: Colors = {
+  background: '#0E1512',
+  surface: '#17211C',
+  surfaceBrand: '#14483A',
+  surfaceBrandInset: '#336054',
+  onSurfaceBrand: '#FFFFFF',
+  onSurfaceBrandMuted: '#D5E4DC',
+  primary: '#6AD6A8',
+  onPrimary: '#07130E',
+  primaryTint: '#1D332A',
+  accent: '#F4CB4E',
+  onAccent: '#1F1A05',
+  text: '#F1F5F2',
+  textMuted: '#A7B8AF',
+  border: '#293A32',
+  inputBorder: '#687C72',
+  success: '#5FDCA4',
+  successTint: '#142C21',
+  danger: '#FF8A85',
+  onDanger: '#2B0808',
+  dangerTint: '#331A1A',
+  warning: '#F7C453',
+  warningTint: '#2E2410',
+  info: '#8DB9F0',
+  infoTint: '#172536',
+  scrim: '#000000',
+};
