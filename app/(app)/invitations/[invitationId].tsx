@@ -1,0 +1,1 @@
+export { InvitationLinkScreen as default } from '@/src/features/workspaces/components/InvitationLinkScreen';

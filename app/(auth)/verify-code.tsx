@@ -1,0 +1,1 @@
+export { VerifyCodeScreen as default } from '@/src/features/auth/components/VerifyCodeScreen';

@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
+import { useInvitations } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { Banner } from '@/src/shared/feedback/Banner';
+
+/** Notices about firms other than the current one. */
+export function HomeNotices(): ReactNode {
+  const { t } = useTranslation();
+  const invitationCount = useInvitations().pending.length;
+
+  return (
+    <>
+      <RemovedWorkspaceNotice />
+      {invitationCount > 0 && (
+        <Banner
+          tone="info"
+          icon="email-outline"
+          message={t('home.pendingInvitations', { count: invitationCount })}
+          action={{ label: t('common.view'), onPress: () => router.navigate('/invitations') }}
+        />
+      )}
+    </>
+  );
+}

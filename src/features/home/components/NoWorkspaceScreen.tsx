@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SignOutSheet } from '@/src/features/settings/components/SignOutSheet';
+import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
+import { InvitationCard } from '@/src/features/workspaces/components/InvitationCard';
+import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
+import { SignedInEmail } from '@/src/features/workspaces/components/SignedInEmail';
+import { useInvitations, useWorkspaceStores } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
+import { ErrorText } from '@/src/shared/forms/ErrorText';
+import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
+import { Screen } from '@/src/shared/layout/Screen';
+import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
+import { getErrorMessage } from '@/src/shared/lib/error-message';
+import { Button } from '@/src/shared/ui/Button';
+import { spacing } from '@/src/theme/tokens';
+
+export function NoWorkspaceScreen({ refreshError }: { refreshError: unknown }): ReactNode {
+  const { t } = useTranslation();
+  const { unavailable } = useInvitations();
+  const refresh = useAsyncAction(useWorkspaceStores().refreshLists);
+  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
+
+  return (
+    <Screen header={<ScreenHeader leadingButton="none" action={<SettingsButton />} />}>
+      <RemovedWorkspaceNotice />
+      <EmptyState
+        icon="email-outline"
+        title={t(unavailable.length > 0 ? 'home.noOpenInvitationTitle' : 'home.noWorkspaceTitle')}
+        detail={<SignedInEmail />}
+        message={t('home.noWorkspaceMessage')}
+      />
+      {unavailable.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+      <ErrorText message={refreshError ? getErrorMessage(refreshError, t) : null} />
+      <View style={styles.actions}>
+        <Button
+          label={t('home.refresh')}
+          icon="refresh"
+          isLoading={refresh.isPending}
+          onPress={refresh.run}
+        />
+        <Button
+          label={t('common.signOut')}
+          variant="text"
+          onPress={() => setIsSignOutSheetOpen(true)}
+        />
+      </View>
+      <SignOutSheet isOpen={isSignOutSheetOpen} onClose={() => setIsSignOutSheetOpen(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.xs },
+});

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function RequestsScreen(_props: { notices: ReactNode; onCapture: () => void }): ReactNode {
+  return null;
+}
