@@ -1,0 +1,30 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { signInAsNewClient } from './sign-in';
+
+// Chromium itself logs these for the error responses and outages that tests cause.
+const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
+
+interface Fixtures {
+  /** A new client of Harbour Accounting, signed in on `page`. */
+  client: Awaited<ReturnType<typeof signInAsNewClient>>;
+  /** Fails any test in which the app throws, or logs an error or warning. */
+  consoleCheck: undefined;
+}
+
+export const test = baseTest.extend<Fixtures>({
+  client: async ({ page }, provideValue) => provideValue(await signInAsNewClient(page)),
+  consoleCheck: [
+    async ({ page }, provideValue) => {
+      const messages: string[] = [];
+      page.on('pageerror', (error) => messages.push(error.stack ?? error.message));
+      page.on('console', (message) => {
+        const isFault = ['error', 'warning'].includes(message.type());
+        if (isFault && !NETWORK_LOG_PATTERN.test(message.text())) messages.push(message.text());
+      });
+      await provideValue(undefined);
+      expect(messages).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
