@@ -9,6 +9,7 @@ const config: ExpoConfig = {
   version,
   platforms: ['web'],
   web: { output: 'single' },
+  plugins: [['expo-router', { sitemap: false }]],
   experiments: { reactCompiler: true },
 };
 

@@ -1,4 +1,6 @@
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
+
+import { emulateFontScale } from './font-scale';
 
 // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -9,3 +11,31 @@ Object.defineProperties(window.visualViewport, {
   height: { get: () => document.body.clientHeight },
   scale: { value: 1 },
 });
+
+// Escape acts as Android's back button: the newest handler runs first and can consume the press.
+const backPressHandlers = new Set<() => unknown>();
+
+Object.assign(BackHandler, {
+  addEventListener(_eventName: string, handler: () => unknown) {
+    backPressHandlers.add(handler);
+    return { remove: () => backPressHandlers.delete(handler) };
+  },
+});
+
+window.addEventListener(
+  'keydown',
+  ({ key }) => {
+    if (key === 'Escape') {
+      [...backPressHandlers].reverse().some((handler) => handler());
+    }
+  },
+  { capture: true },
+);
+
+// NetInfo listens to the "online" and "offline" events only when this property is absent.
+Object.defineProperty(navigator, 'connection', { value: undefined });
+
+const fontScale = localStorage.getItem('preview.fontScale');
+if (fontScale !== null) {
+  emulateFontScale(Number(fontScale));
+}
