@@ -1,3 +1,8 @@
+import * as ScreenCapture from 'expo-screen-capture';
+import { Appearance, Linking, Platform } from 'react-native';
+
+import { isSystemScreenOpen } from './system-screens';
+
 export interface SystemUi {
   openAppSettings: () => Promise<void>;
   /** Sets the scheme of native views such as the keyboard and date picker. */
@@ -6,3 +11,27 @@ export interface SystemUi {
   /** Whether the app is waiting for a camera, picker, share sheet or prompt that it opened. */
   isSystemScreenOpen: () => boolean;
 }
+
+const MAX_BLUR_INTENSITY = 1;
+
+export const nativeSystemUi: SystemUi = {
+  openAppSettings: () => Linking.openSettings(),
+
+  setColorScheme(scheme) {
+    Appearance.setColorScheme(scheme === 'system' ? 'unspecified' : scheme);
+  },
+
+  setAppSwitcherProtection(isEnabled) {
+    if (Platform.OS === 'ios') {
+      return isEnabled
+        ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
+        : ScreenCapture.disableAppSwitcherProtectionAsync();
+    }
+    // Android has one window flag for both the app switcher and screenshots.
+    return isEnabled
+      ? ScreenCapture.preventScreenCaptureAsync()
+      : ScreenCapture.allowScreenCaptureAsync();
+  },
+
+  isSystemScreenOpen,
+};
