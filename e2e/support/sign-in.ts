@@ -13,8 +13,8 @@ export function createUniqueEmail() {
 
 async function readLatestCode(email: string) {
   const response = await fetch(`${API_URL}/dev/emails?to=${encodeURIComponent(email)}`);
-  const { items } = (await response.json()) as { items: { body: string }[] };
-  const code = items[0]?.body.match(/\b\d{6}\b/)?.[0];
+  const { items } = (await response.json()) as { items: { subject: string }[] };
+  const code = items[0]?.subject.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Error(`the latest email to ${email} has no sign-in code`);
   return code;
 }
