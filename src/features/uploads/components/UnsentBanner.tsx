@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUploadJobs, useUploadQueue } from '@/src/features/uploads/hooks/useUploads';
+import { Banner } from '@/src/shared/feedback/Banner';
+import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
+import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
+
+/** Counts the firm's unsent documents. It includes the offline notice, so banners do not stack. */
+export function UnsentBanner({ firmId }: { firmId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { retryJob } = useUploadQueue();
+  const isOffline = useIsOffline();
+  const jobs = useUploadJobs().filter(({ firm }) => firm.id === firmId);
+  const retryAllAction = {
+    label: t('uploads.retryAll'),
+    onPress: () => jobs.forEach(({ document }) => retryJob(document.id)),
+  };
+
+  if (jobs.length === 0) return <OfflineBanner />;
+  return (
+    <Banner
+      tone="warning"
+      icon={isOffline ? 'cloud-off-outline' : 'cloud-upload-outline'}
+      message={t(isOffline ? 'uploads.unsentOffline' : 'uploads.unsent', { count: jobs.length })}
+      action={jobs.some(({ state }) => state === 'failed') ? retryAllAction : undefined}
+    />
+  );
+}

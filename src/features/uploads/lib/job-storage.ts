@@ -1,0 +1,117 @@
+import type { Limit } from 'p-limit';
+
+import type { FileStorage } from '@/src/device/file-storage';
+import type { UserData } from '@/src/features/auth/lib/user-data';
+import { createRecordTable } from '@/src/shared/lib/record-table';
+
+import type { Clock } from './clock';
+import { FILE_EXTENSIONS } from './file-extensions';
+import { storedJobSchema, type JobStatus, type StoredJob, type UploadJobInput } from './upload-job';
+
+const UNKNOWN_FIRM = { id: '', name: '' };
+
+export interface JobStorageDependencies {
+  userId: string;
+  userData: UserData;
+  fileStorage: FileStorage;
+  clock: Clock;
+  /** Shared by all sessions, so that none takes files that another is still copying for orphans. */
+  runExclusively: Limit;
+}
+
+/** A record is written after its files and removed before them, so it never lacks a file. */
+export interface JobStorage {
+  /** Also deletes the files that belong to no record. */
+  loadJobs: () => Promise<StoredJob[]>;
+  /** Resolves to the existing job when one has the same document id. */
+  addJob: (input: UploadJobInput, sequence: number) => Promise<StoredJob>;
+  /** Does nothing when the job has been removed. */
+  saveStatus: (jobId: string, status: JobStatus) => Promise<void>;
+  removeJob: (job: StoredJob) => Promise<void>;
+}
+
+export function createJobStorage(dependencies: JobStorageDependencies): JobStorage {
+  const { userId, userData, fileStorage, clock, runExclusively } = dependencies;
+  const directoryPath = `${userData.directoryPath}/uploads`;
+  const table = createRecordTable(userData.storage, {
+    tableName: 'upload-jobs',
+    formatVersion: 1,
+    schema: storedJobSchema,
+  });
+
+  function getPathPrefix(jobId: string): string {
+    return `${directoryPath}/${jobId}_`;
+  }
+
+  function buildJob({ sourceUris, ...input }: UploadJobInput, sequence: number): StoredJob {
+    const { id, mimeType } = input.document;
+    const filePaths = sourceUris.map((_uri, pageIndex) => {
+      const sortableIndex = String(pageIndex).padStart(2, '0');
+      return `${getPathPrefix(id)}${sortableIndex}.${FILE_EXTENSIONS[mimeType]}`;
+    });
+    const queuedAt = clock.getCurrentTime().toISOString();
+    return { ...input, userId, filePaths, sequence, queuedAt, attemptCount: 0, lastError: null };
+  }
+
+  /** Describes the files of an unreadable record, so that the client can still save them. */
+  function buildUnreadableJob(id: string, allFilePaths: string[]): StoredJob {
+    const filePaths = allFilePaths.filter((path) => path.startsWith(getPathPrefix(id))).sort();
+    const mimeType = filePaths[0]?.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg';
+    const document = { id, category: 'other', mimeType, pageCount: filePaths.length } as const;
+    const input = { firm: UNKNOWN_FIRM, document, sourceUris: [], firstFileSha256: null };
+    return { ...buildJob(input, 0), filePaths, lastError: 'record_unreadable' };
+  }
+
+  async function deleteFiles(filePaths: string[]): Promise<void> {
+    // A file that cannot be deleted now is an orphan for the next loadJobs.
+    await Promise.allSettled(filePaths.map((path) => fileStorage.deleteFile(path)));
+  }
+
+  async function loadJobs(): Promise<StoredJob[]> {
+    const jobIds = await table.listIds();
+    const filePaths = await fileStorage.listFiles(directoryPath);
+    const pathPrefixes = jobIds.map(getPathPrefix);
+    await deleteFiles(
+      filePaths.filter((path) => !pathPrefixes.some((prefix) => path.startsWith(prefix))),
+    );
+    const jobs = await Promise.all(
+      jobIds.map((id) => table.readRecord(id).catch(() => buildUnreadableJob(id, filePaths))),
+    );
+    return jobs.filter((job) => job !== null);
+  }
+
+  async function addJob(input: UploadJobInput, sequence: number): Promise<StoredJob> {
+    const existingJob = await table.readRecord(input.document.id);
+    if (existingJob) return existingJob;
+
+    // Parsing refuses a job that the next launch could not read.
+    const job = storedJobSchema.parse(buildJob(input, sequence));
+    try {
+      for (const [pageIndex, filePath] of job.filePaths.entries()) {
+        await fileStorage.copyFile(input.sourceUris[pageIndex] as string, filePath);
+      }
+      await table.writeRecord(job.document.id, job);
+    } catch (error) {
+      await removeJob(job).catch(() => null);
+      throw error;
+    }
+    return job;
+  }
+
+  async function saveStatus(jobId: string, { attemptCount, lastError }: JobStatus): Promise<void> {
+    const job = await table.readRecord(jobId);
+    if (job) await table.writeRecord(jobId, { ...job, attemptCount, lastError });
+  }
+
+  async function removeJob(job: StoredJob): Promise<void> {
+    await table.removeRecord(job.document.id);
+    await deleteFiles(job.filePaths);
+  }
+
+  return {
+    loadJobs: () => runExclusively(loadJobs),
+    addJob: (input, sequence) => runExclusively(addJob, input, sequence),
+    saveStatus: (jobId, status) => runExclusively(saveStatus, jobId, status),
+    removeJob: (job) => runExclusively(removeJob, job),
+  };
+}

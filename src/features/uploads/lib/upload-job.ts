@@ -1,0 +1,64 @@
+import * as z from 'zod/mini';
+
+import type { Schemas } from '@/src/api/types';
+
+const optionalText = z.nullish(z.string());
+
+const documentSchema = z.object({
+  id: z.string(),
+  category: z.enum(['receipt', 'invoice', 'statement', 'other']),
+  mimeType: z.enum(['application/pdf', 'image/jpeg', 'image/png', 'image/heic']),
+  pageCount: z.int(),
+  requestId: optionalText,
+  fileName: optionalText,
+  supplier: optionalText,
+  supplierBusinessNumber: optionalText,
+  docDate: optionalText,
+  total: optionalText,
+  gstAmount: optionalText,
+  currency: optionalText,
+  note: optionalText,
+  ocrText: optionalText,
+} satisfies Record<keyof Schemas['DocumentCreate'], unknown>);
+
+const errorCodeSchema = z.enum([
+  'no_connection',
+  'server_unavailable',
+  'rate_limited',
+  'file_unreadable',
+  'file_missing',
+  'file_too_large',
+  'unsupported_file_type',
+  'membership_removed',
+  'rejected',
+  'record_unreadable',
+]);
+
+export const storedJobSchema = z.object({
+  userId: z.string(),
+  firm: z.object({ id: z.string(), name: z.string() }),
+  /** Its id is also the job's id, and makes every call to the server idempotent. */
+  document: documentSchema,
+  /** In page order, relative to the document directory. */
+  filePaths: z.array(z.string()),
+  firstFileSha256: z.nullable(z.string()),
+  /** Orders the queue. `queuedAt` cannot, because the phone's clock can move backwards. */
+  sequence: z.int(),
+  queuedAt: z.string(),
+  attemptCount: z.int(),
+  lastError: z.nullable(errorCodeSchema),
+});
+
+export type UploadErrorCode = z.infer<typeof errorCodeSchema>;
+export type StoredJob = z.infer<typeof storedJobSchema>;
+
+export interface UploadJob extends StoredJob {
+  /** `uploading` starts when the server first answers, so an offline attempt stays `queued`. */
+  state: 'queued' | 'uploading' | 'failed';
+}
+
+export type JobStatus = Pick<UploadJob, 'state' | 'attemptCount' | 'lastError'>;
+
+export interface UploadJobInput extends Pick<StoredJob, 'firm' | 'document' | 'firstFileSha256'> {
+  sourceUris: string[];
+}
