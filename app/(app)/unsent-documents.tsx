@@ -1,0 +1,1 @@
+export { UnsentDocumentsScreen as default } from '@/src/features/documents/components/UnsentDocumentsScreen';
