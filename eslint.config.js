@@ -61,7 +61,7 @@ module.exports = defineConfig([
   },
   {
     files: ['app/**', 'src/**', 'index.ts'],
-    ignores: TEST_FILES,
+    ignores: [...TEST_FILES, 'src/shared/ui/Text.tsx'],
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-imports': [

@@ -36,8 +36,9 @@ export class TestApp {
   }
 
   async launch(initialUrl = '/') {
+    const { services } = this;
     const Providers = ({ children }: PropsWithChildren) => (
-      <AppProviders services={this.services}>{children}</AppProviders>
+      <AppProviders services={services}>{children}</AppProviders>
     );
     renderRouter('./app', { initialUrl, wrapper: Providers });
     await advanceTime(0);

@@ -82,7 +82,7 @@ export function createApiClient(baseUrl: string, token?: string): ApiClient {
     patch: createMethod('patch'),
     delete: createMethod('delete'),
     getFileRequest: (pathTemplate, parameters) => ({
-      url: httpClient.getUri(toAxiosConfig(pathTemplate, parameters as UntypedOptions)),
+      url: httpClient.getUri(toAxiosConfig(pathTemplate, parameters)),
       headers,
     }),
     subscribeToErrors: (listener) => {

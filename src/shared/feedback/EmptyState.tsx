@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/src/shared/ui/Text';
 import type { IconName } from '@/src/shared/ui/Icon';
+import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme/tokens';
 
 import { ReceiptIllustration } from './ReceiptIllustration';
@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, detail, message, children }: EmptyStat
     <View style={styles.container}>
       <ReceiptIllustration icon={icon} />
       <View style={styles.text}>
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant="title" align="center" style={styles.title}>
           {title}
         </Text>
         {detail}
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xxl,
   },
   text: { width: '100%', maxWidth: 300, gap: spacing.sm },
+  title: { paddingHorizontal: spacing.xl },
 });

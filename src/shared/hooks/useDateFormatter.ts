@@ -1,6 +1,7 @@
-import { useLanguage } from '@/src/i18n/i18n';
-import { createDateFormatter, type DateFormatter } from '@/src/i18n/date-formatter';
 import { useTranslation } from 'react-i18next';
+
+import { createDateFormatter, type DateFormatter } from '@/src/i18n/date-formatter';
+import { useLanguage } from '@/src/i18n/i18n';
 
 import { useToday } from './useToday';
 

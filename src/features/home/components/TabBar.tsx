@@ -1,5 +1,5 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -28,12 +28,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
+  const setTabBarHeight = use(BottomTabBarHeightCallbackContext);
   const openCapture = useOpenCapture();
   const unreadCount = useUnreadMessageCount(useCurrentWorkspace().id);
   const selectedName = state.routes[state.index]?.name;
 
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
+    <View
+      onLayout={(event) => setTabBarHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
+    >
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ name, icon }) => (
           <TabButton

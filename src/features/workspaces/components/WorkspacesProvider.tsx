@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/src/features/auth/hooks/useSession';
+import { useWorkspaceEvents } from '@/src/features/workspaces/hooks/useWorkspaceEvents';
 import {
   CurrentWorkspaceContext,
   WorkspaceStoresContext,
@@ -11,7 +12,6 @@ import {
 import type { Workspace } from '@/src/features/workspaces/lib/workspace';
 import { createWorkspaceStores } from '@/src/features/workspaces/stores/workspace-stores';
 import { showToast } from '@/src/shared/feedback/toast';
-import { useWorkspaceEvents } from '@/src/features/workspaces/hooks/useWorkspaceEvents';
 
 export function WorkspacesProvider({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import {
   SOCKET_RETRY_DELAY_MS,
   type ApiSocket,
 } from '@/src/api/socket';
+import type { Schemas } from '@/src/api/types';
 
 interface JoinListeners {
   onJoined: () => void;
@@ -21,10 +22,10 @@ export function joinWorkspaceRoom(
   async function sendJoin(): Promise<void> {
     clearTimeout(retryTimer);
     if (!socket.connected) return;
-    const acknowledgement = await socket
+    const acknowledgement = (await socket
       .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
       .emitWithAck('join', { firmId })
-      .catch(() => null);
+      .catch(() => null)) as Schemas['JoinAcknowledgement'] | null;
     if (isStopped) return;
 
     if (acknowledgement?.error === null) onJoined();
