@@ -30,7 +30,7 @@ export function ShareButton({ entry }: { entry: DocumentEntry }): ReactNode {
   return (
     <>
       {entry.job ? (
-        <Button variant="secondary" {...buttonProps} />
+        <Button variant="text" {...buttonProps} />
       ) : (
         <IconButton icon="export-variant" {...buttonProps} />
       )}

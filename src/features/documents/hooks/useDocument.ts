@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useApi } from '@/src/api/api-context';
 import type { UploadedDocument } from '@/src/features/documents/lib/document-entry';
+import { useUploadJobs } from '@/src/features/uploads/hooks/useUploads';
 import { useAsyncValue } from '@/src/shared/hooks/useAsyncValue';
 import { useOnResume } from '@/src/shared/hooks/useOnResume';
 
@@ -22,10 +23,11 @@ export function useDocument(firmId: string, documentId: string | null): Document
   const listedDocument = useStore(getList(firmId), () =>
     documentId === null ? undefined : findLoadedDocument(documentId),
   );
+  const isUnsent = useUploadJobs().some(({ document }) => document.id === documentId);
   const fetchDocument = useCallback(async () => {
-    if (documentId === null) return undefined;
+    if (documentId === null || isUnsent) return undefined;
     return api.get('/firms/{firmId}/documents/{documentId}', { path: { firmId, documentId } });
-  }, [api, firmId, documentId]);
+  }, [api, firmId, documentId, isUnsent]);
   const { value, error, reload } = useAsyncValue(fetchDocument);
 
   useOnResume(() => {

@@ -1,1 +1,0 @@
-export { DocumentDetailScreen as default } from '@/src/features/documents/components/DocumentDetailScreen';
