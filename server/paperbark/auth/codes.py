@@ -4,14 +4,14 @@ import hmac
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import case, delete, func, or_, select
+from sqlalchemy import case, delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from paperbark.auth.models import SignInCode
 from paperbark.core.context import AppContext
 from paperbark.core.database import Database
 from paperbark.core.dates import get_current_time
-from paperbark.core.errors import InvalidCodeError, RateLimitedError
+from paperbark.core.errors import InvalidCodeError, RateLimitedError, ServiceUnavailableError
 from paperbark.core.locale import Locale
 from paperbark.core.settings import Settings
 from paperbark.notifications.emails import build_sign_in_email
@@ -29,9 +29,13 @@ def hash_email(settings: Settings, email: str) -> bytes:
 async def send_sign_in_code(context: AppContext, email: str, locale: Locale) -> None:
     code = f"{secrets.randbelow(1_000_000):06d}"
     await _replace_code(context, email, code)
-    await context.email_sender.send_email(
-        build_sign_in_email(email, locale, code, CODE_LIFETIME_MINUTES)
-    )
+    try:
+        await context.email_sender.send_email(
+            build_sign_in_email(email, locale, code, CODE_LIFETIME_MINUTES)
+        )
+    except ServiceUnavailableError:
+        await _withdraw_unsent_code(context, email, code)
+        raise
 
 
 async def consume_sign_in_code(context: AppContext, email: str, code: str) -> None:
@@ -89,6 +93,20 @@ async def _replace_code(context: AppContext, email: str, code: str) -> None:
                 select(SignInCode.window_ends_at).where(SignInCode.email_hash == email_hash)
             )
             raise RateLimitedError((result.scalar_one() - now).total_seconds())
+
+
+async def _withdraw_unsent_code(context: AppContext, email: str, code: str) -> None:
+    """Uncount the request, so that retries during an outage do not lock the address out."""
+    await context.database.execute(
+        update(SignInCode)
+        .where(
+            SignInCode.email_hash == hash_email(context.settings, email),
+            SignInCode.code_hash == _hash_code(context.settings, email, code),
+            # A code that was guessed at stays counted, which keeps guesses per hour bounded.
+            SignInCode.attempt_count == 0,
+        )
+        .values(request_count=SignInCode.request_count - 1, expires_at=get_current_time())
+    )
 
 
 def _hash_code(settings: Settings, email: str, code: str) -> bytes:
