@@ -49,7 +49,7 @@ def normalize_tax_ref(text: str) -> str:
 
 def normalize_business_number(text: str) -> str:
     digits = remove_number_separators(text)
-    if re.fullmatch(r"[0-9]{11}", digits):
+    if re.fullmatch(r"[1-9][0-9]{10}", digits):
         weighted_sum = _calculate_weighted_sum(digits, _BUSINESS_NUMBER_WEIGHTS)
         # The checksum subtracts 1 from the first digit.
         if (weighted_sum - _BUSINESS_NUMBER_WEIGHTS[0]) % 89 == 0:
