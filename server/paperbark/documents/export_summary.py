@@ -34,7 +34,7 @@ def build_summary_row(document: DocumentResponse, file_names: list[str]) -> tupl
         _escape_formula(document.request_title),
         get_sydney_date(document.uploaded_at or document.created_at),
         _escape_formula(document.file_name),
-        "; ".join(file_names),
+        " | ".join(file_names),
     )
 
 
