@@ -27,3 +27,5 @@ class UserSession(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    # The Socket.IO id of the latest connection, by which any process can disconnect it.
+    socket_id: Mapped[str | None]

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func
+from sqlalchemy import delete, func, update
 from sqlalchemy.dialects.postgresql import insert
 
 from paperbark.auth.codes import consume_sign_in_code, send_sign_in_code
@@ -12,6 +12,7 @@ from paperbark.core.context import AppContext
 from paperbark.core.database import Database
 from paperbark.core.dates import get_current_time
 from paperbark.core.locale import DEFAULT_LOCALE, Locale
+from paperbark.realtime.publisher import disconnect_sockets
 from paperbark.users.models import User
 from paperbark.users.service import build_user_response, find_user_locale
 
@@ -48,8 +49,17 @@ async def create_session(context: AppContext, email: str, locale: Locale) -> Sig
     )
 
 
+async def record_socket_id(context: AppContext, session_id: UUID, socket_id: str) -> None:
+    await context.database.execute(
+        update(UserSession).where(UserSession.id == session_id).values(socket_id=socket_id)
+    )
+
+
 async def revoke_session(context: AppContext, session_id: UUID) -> None:
-    await context.database.execute(delete(UserSession).where(UserSession.id == session_id))
+    result = await context.database.execute(
+        delete(UserSession).where(UserSession.id == session_id).returning(UserSession.socket_id)
+    )
+    await disconnect_sockets(context, result.scalars())
 
 
 async def delete_expired_sessions(database: Database) -> int:

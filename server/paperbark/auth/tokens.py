@@ -20,15 +20,19 @@ class SessionClaims:
 
 def encode_session_token(settings: Settings, claims: SessionClaims, expires_at: datetime) -> str:
     payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "exp": expires_at}
-    return jwt.encode(payload, settings.secret_key.get_secret_value(), _ALGORITHM)
+    return jwt.encode(payload, _load_signing_key(settings), _ALGORITHM)
 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
     try:
         # The session row decides expiry, so an old token still learns of its account's deletion.
         payload = jwt.decode(
-            token, settings.secret_key.get_secret_value(), [_ALGORITHM], {"verify_exp": False}
+            token, _load_signing_key(settings), [_ALGORITHM], {"verify_exp": False}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("The session token is missing or invalid") from error
     return SessionClaims(user_id=UUID(payload["sub"]), session_id=UUID(payload["sid"]))
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), _ALGORITHM)

@@ -8,6 +8,7 @@ from pydantic import ValidationError
 from socketio import exceptions as socket_exceptions
 
 from paperbark.auth.access import require_active_membership, require_active_session
+from paperbark.auth.service import record_socket_id
 from paperbark.auth.tokens import SessionClaims, decode_session_token
 from paperbark.core.context import AppContext
 from paperbark.core.errors import (
@@ -40,6 +41,7 @@ def register_socket_handlers(context: AppContext) -> None:
             claims = decode_session_token(context.settings, _parse_token(auth))
             context.socket_rate_limiter.record_call(claims.user_id)
             await require_active_session(context.database, claims)
+            await record_socket_id(context, claims.session_id, socket_id)
             await server.save_session(socket_id, {"claims": claims})
             await server.enter_room(socket_id, get_room_name(claims.session_id))
         except Exception as error:

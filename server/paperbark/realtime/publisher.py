@@ -6,6 +6,8 @@ expiry, removal and deletion therefore end delivery on every process, even while
 
 import asyncio
 import logging
+from collections.abc import AsyncIterator, Iterable
+from contextlib import asynccontextmanager
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -20,7 +22,7 @@ from paperbark.users.models import User
 
 logger = logging.getLogger(__name__)
 
-EMIT_TIMEOUT_SECONDS = 2
+EMIT_TIMEOUT_SECONDS = 3
 
 _SELECT_ACTIVE_SESSION_IDS = select(UserSession.id).where(UserSession.expires_at > func.now())
 
@@ -49,6 +51,13 @@ async def publish_to_membership(
     await _emit_event(context, recipients, membership_id, event, payload)
 
 
+async def disconnect_sockets(context: AppContext, socket_ids: Iterable[str | None]) -> None:
+    """Close the sockets of deleted sessions, which prompts each app to check its session."""
+    async with _tolerate_delivery_failure():
+        for socket_id in filter(None, socket_ids):
+            await context.socket_server.disconnect(socket_id)
+
+
 async def _emit_event(
     context: AppContext,
     recipients: Select[UUID],
@@ -56,13 +65,19 @@ async def _emit_event(
     event: ServerEvent,
     payload: ApiModel,
 ) -> None:
-    try:
+    async with _tolerate_delivery_failure():
         session_ids = (await context.database.execute(recipients)).scalars()
         rooms = [get_room_name(session_id, membership_id) for session_id in session_ids]
         # python-socketio treats an empty list as a broadcast to every socket.
         if rooms:
-            async with asyncio.timeout(EMIT_TIMEOUT_SECONDS):
-                await context.socket_server.emit(event, payload.model_dump(mode="json"), to=rooms)
+            await context.socket_server.emit(event, payload.model_dump(mode="json"), to=rooms)
+
+
+@asynccontextmanager
+async def _tolerate_delivery_failure() -> AsyncIterator[None]:
+    """The write is committed, so its caller must not see a failure. The app refetches."""
+    try:
+        async with asyncio.timeout(EMIT_TIMEOUT_SECONDS):
+            yield
     except (TimeoutError, ServiceUnavailableError):
-        # The write is committed, so its caller must not see a failure. The app refetches.
-        logger.warning("Event was not published", extra={"event": event}, exc_info=True)
+        logger.warning("Socket delivery failed", exc_info=True)

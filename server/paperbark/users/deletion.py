@@ -9,6 +9,7 @@ from paperbark.core.dates import get_current_time
 from paperbark.core.locale import DEFAULT_LOCALE
 from paperbark.invitations.models import Invitation, InvitationStatus
 from paperbark.memberships.models import Membership, MembershipStatus
+from paperbark.realtime.publisher import disconnect_sockets
 from paperbark.users.models import User
 from paperbark.users.service import lock_active_user
 
@@ -23,7 +24,11 @@ async def delete_account(context: AppContext, user_id: UUID) -> None:
         user = await lock_active_user(session, user_id)
         email_hash = hash_email(context.settings, str(user.email))
         await session.execute(delete(SignInCode).where(SignInCode.email_hash == email_hash))
-        await session.execute(delete(UserSession).where(UserSession.user_id == user_id))
+        socket_ids = await session.scalars(
+            delete(UserSession)
+            .where(UserSession.user_id == user_id)
+            .returning(UserSession.socket_id)
+        )
         await session.execute(
             update(Invitation)
             .where(Invitation.email == user.email)
@@ -35,6 +40,7 @@ async def delete_account(context: AppContext, user_id: UUID) -> None:
             .values(status=MembershipStatus.REMOVED)
         )
         _erase_profile(user)
+    await disconnect_sockets(context, socket_ids)
 
 
 def _erase_profile(user: User) -> None:
