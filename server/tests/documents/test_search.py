@@ -1,0 +1,45 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    ("fields", "search"),
+    [
+        ({"supplier": "Northside Hardware"}, "HARDW"),
+        ({"supplier": "Northside Hardware"}, " hardware  north "),
+        ({"supplier": "Café Rouge"}, "cafe"),
+        ({"supplier": "Cafe Rouge"}, "café"),
+        ({"supplier": "Phở Đà Nẵng"}, "pho da nang"),
+        ({"supplier": "金龙五金店"}, "五金"),
+        ({"supplier": "Joe's Plumbing"}, "joe\u2019s"),
+        ({"supplier": "Joe's Plumbing"}, "joes"),
+        ({"note": "Van service"}, "service"),
+        ({"note": "100% business"}, "100%"),
+        ({"fileName": "toll_statement.pdf"}, "toll_"),
+        ({"fileName": "a\\b/c.pdf"}, "a\\b/c"),
+        ({"total": "1264.9"}, "1264.90"),
+        ({"total": "1264.90"}, "$1,264.90"),
+        ({"total": "1264.90"}, "$ 1,264"),
+        ({"total": "12.50"}, "12,50"),
+        ({"total": "-79.00"}, "-$79"),
+        ({"supplier": "Coastal Fuel", "total": "92.15"}, "fuel 92"),
+    ],
+)
+async def test_search_finds_the_document(client, fields, search):
+    document = await client.upload_document(**fields)
+    await client.upload_document(supplier="Unrelated", total="3.33")
+
+    assert await client.workspace.list_values("/documents", "id", search=search) == [document["id"]]
+
+
+@pytest.mark.parametrize("search", ["%", "_", "c_astal", "coastal tools", "' OR 1=1 --", "diesel"])
+async def test_search_does_not_match_wildcards_or_ocr_text(client, search):
+    await client.upload_document(supplier="Coastal Fuel", ocrText="Diesel")
+
+    assert await client.workspace.list_items("/documents", search=search) == []
+
+
+@pytest.mark.parametrize("search", ["", " ", "\x00"])
+async def test_blank_search_matches_everything(client, search):
+    await client.upload_document()
+
+    assert len(await client.workspace.list_items("/documents", search=search)) == 1
