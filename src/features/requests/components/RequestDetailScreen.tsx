@@ -1,7 +1,82 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function RequestDetailScreen(_props: {
+import { RequestDocumentList } from '@/src/features/documents/components/RequestDocumentList';
+import { useRequests } from '@/src/features/requests/hooks/useRequests';
+import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
+import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { Skeleton, SkeletonBlock } from '@/src/shared/feedback/Skeleton';
+import { Screen } from '@/src/shared/layout/Screen';
+import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
+import { Button } from '@/src/shared/ui/Button';
+
+import { RequestActions } from './RequestActions';
+import { RequestDescription } from './RequestDescription';
+
+interface RequestDetailScreenProps {
   onAddDocument: (request: { id: string; title: string }) => void;
-}): ReactNode {
-  return null;
+}
+
+export function RequestDetailScreen({ onAddDocument }: RequestDetailScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { requestId } = useLocalSearchParams<{ requestId: string }>();
+  const { items, refreshItems } = useRequests(useCurrentWorkspace().id);
+  const request = items.find(({ id }) => id === requestId);
+  const header = <ScreenHeader title={t('requests.detail.title')} />;
+
+  if (!request) {
+    return (
+      <Screen header={header}>
+        <RequestPlaceholder />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      isScrollable={false}
+      footer={
+        <RequestActions
+          request={request}
+          onAddDocument={() => onAddDocument({ id: request.id, title: request.title })}
+        />
+      }
+    >
+      <RequestDocumentList
+        requestId={request.id}
+        header={<RequestDescription request={request} />}
+        onRefresh={refreshItems}
+      />
+    </Screen>
+  );
+}
+
+function RequestPlaceholder(): ReactNode {
+  const { t } = useTranslation();
+  const workspace = useCurrentWorkspace();
+  const { isLoaded, refreshError, refreshItems } = useRequests(workspace.id);
+
+  if (refreshError) return <RetryBanner error={refreshError} onRetry={() => void refreshItems()} />;
+  if (!isLoaded) {
+    return (
+      <Skeleton>
+        <SkeletonBlock width="35%" height={22} />
+        <SkeletonBlock width="75%" height={28} />
+        <SkeletonBlock width="45%" />
+        <SkeletonBlock height={92} />
+      </Skeleton>
+    );
+  }
+  return (
+    <>
+      <EmptyState
+        icon="clipboard-remove-outline"
+        title={t('requests.notFound.title')}
+        message={t('requests.notFound.message', { firmName: workspace.name })}
+      />
+      <Button label={t('requests.notFound.action')} onPress={() => router.dismissTo('/requests')} />
+    </>
+  );
 }

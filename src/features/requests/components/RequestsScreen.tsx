@@ -1,5 +1,91 @@
-import type { ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-export function RequestsScreen(_props: { notices: ReactNode; onCapture: () => void }): ReactNode {
-  return null;
+import { useRequests } from '@/src/features/requests/hooks/useRequests';
+import { buildRequestRows, type RequestRow } from '@/src/features/requests/lib/request-overview';
+import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { ConnectionBanner } from '@/src/shared/feedback/ConnectionBanner';
+import { EmptyState } from '@/src/shared/feedback/EmptyState';
+import { PullToRefresh } from '@/src/shared/feedback/PullToRefresh';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { SectionHeading } from '@/src/shared/ui/SectionHeading';
+import { spacing } from '@/src/theme/tokens';
+
+import { FulfilledToggle } from './FulfilledToggle';
+import { RequestCard } from './RequestCard';
+import { RequestsOverview } from './RequestsOverview';
+import { RequestsSkeleton } from './RequestsSkeleton';
+
+interface RequestsScreenProps {
+  notices: ReactNode;
+  onCapture: () => void;
 }
+
+export function RequestsScreen({ notices, onCapture }: RequestsScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { items, isLoaded, refreshError, refreshItems } = useRequests(useCurrentWorkspace().id);
+  const [isFulfilledExpanded, setIsFulfilledExpanded] = useState(false);
+  const rows = buildRequestRows(items, useToday(), isFulfilledExpanded);
+
+  function renderOverview(): ReactNode {
+    if (isLoaded) return <RequestsOverview requests={items} onCapture={onCapture} />;
+    if (!refreshError) return <RequestsSkeleton />;
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('requests.notLoaded.title')}
+        message={t('requests.notLoaded.message')}
+      />
+    );
+  }
+
+  function renderRow(row: RequestRow): ReactNode {
+    switch (row.type) {
+      case 'request':
+        return <RequestCard request={row.request} />;
+      case 'heading':
+        return (
+          <SectionHeading
+            title={t(`requests.sections.${row.key}`)}
+            color={row.key === 'overdue' ? 'danger' : 'textMuted'}
+          />
+        );
+      case 'fulfilledToggle':
+        return (
+          <FulfilledToggle
+            requestCount={row.requestCount}
+            isExpanded={isFulfilledExpanded}
+            onPress={() => setIsFulfilledExpanded(!isFulfilledExpanded)}
+          />
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      // A new overdue request must push the list down, not appear above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={<PullToRefresh onRefresh={refreshItems} />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ConnectionBanner error={refreshError} onRetry={() => void refreshItems()} />
+          {notices}
+          {renderOverview()}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+  header: { gap: spacing.md, paddingTop: spacing.sm },
+  row: { paddingTop: spacing.md },
+});
