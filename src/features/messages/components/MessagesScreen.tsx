@@ -1,5 +1,55 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View, type FlatList } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { useMessageStores } from '@/src/features/messages/hooks/useMessageStores';
+import { useVisibleThreadSync } from '@/src/features/messages/hooks/useVisibleThreadSync';
+import { buildThreadRows, type ThreadRow } from '@/src/features/messages/lib/thread-rows';
+import { ConnectionBanner } from '@/src/shared/feedback/ConnectionBanner';
+import { spacing } from '@/src/theme/tokens';
+
+import { Composer } from './Composer';
+import { KeyboardSpacer } from './KeyboardSpacer';
+import { MessageList } from './MessageList';
+import { ThreadPlaceholder } from './ThreadPlaceholder';
 
 export function MessagesScreen(): ReactNode {
-  return null;
+  const { thread, outbox } = useMessageStores();
+  const { messages, syncError, syncMessages } = useStore(thread);
+  const { unsentMessages } = useStore(outbox);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList<ThreadRow>>(null);
+  const rows = buildThreadRows(messages, unsentMessages);
+
+  useVisibleThreadSync();
+
+  function scrollToLatest(): void {
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }
+
+  return (
+    <View style={styles.screen}>
+      {/* Above the keyboard, a small phone has room only for the latest message. */}
+      {!isKeyboardVisible && (
+        <View style={styles.banner}>
+          <ConnectionBanner error={syncError} onRetry={() => void syncMessages()} />
+        </View>
+      )}
+      {rows.length > 0 ? (
+        <MessageList ref={listRef} rows={rows} onScrollToLatest={scrollToLatest} />
+      ) : (
+        <ThreadPlaceholder />
+      )}
+      <Composer onSend={scrollToLatest} />
+      <KeyboardSpacer />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  banner: { paddingHorizontal: spacing.gutter },
+});
