@@ -13,7 +13,7 @@ export interface ProfileState {
   /** Why the last load failed, or null. */
   loadError: unknown;
   refreshProfile: () => Promise<void>;
-  updateProfile: (changes: ProfileChanges) => Promise<void>;
+  updateProfile: (changes: ProfileChanges) => Promise<Profile>;
 }
 
 export function createProfileStore(api: ApiClient): StoreApi<ProfileState> {
@@ -37,6 +37,10 @@ export function createProfileStore(api: ApiClient): StoreApi<ProfileState> {
     },
 
     updateProfile: (changes) =>
-      runExclusively(async () => set({ profile: await api.patch('/me', { body: changes }) })),
+      runExclusively(async () => {
+        const profile = await api.patch('/me', { body: changes });
+        set({ profile });
+        return profile;
+      }),
   }));
 }

@@ -1,0 +1,66 @@
+import * as z from 'zod/mini';
+
+import { ApiError } from '@/src/api/api-error';
+import type { Profile } from '@/src/features/profile/stores/profile-store';
+import { formatBusinessNumber, isValidBusinessNumber } from '@/src/shared/lib/business-number';
+import { countCodePoints } from '@/src/shared/lib/text';
+
+import { formatPhone, parsePhone } from './phone';
+import { isValidTaxRef } from './tax-ref';
+
+const MAX_NAME_LENGTH = 100;
+const MAX_ADDRESS_LENGTH = 300;
+// Whitespace, parentheses, dashes, and the invisible marks that come with a copied contact.
+const SEPARATOR_PATTERN = /[\s()\-\u2010-\u2015\u200b-\u200f\u202a-\u202e]/g;
+
+function createTextSchema(maxLength: number): z.ZodMiniType<string, string> {
+  return z.string().check(
+    z.trim(),
+    z.refine((text) => countCodePoints(text) <= maxLength),
+  );
+}
+
+/** A blank value is valid: it clears the field on the server. */
+function createNumberSchema(isValid: (digits: string) => boolean): z.ZodMiniType<string, string> {
+  return z.string().check(
+    // NFKC converts the full-width digits of Chinese keyboards to ASCII.
+    z.overwrite((text) => text.normalize('NFKC').replace(SEPARATOR_PATTERN, '')),
+    z.refine((digits) => digits === '' || isValid(digits)),
+  );
+}
+
+/** Its output is the body of PATCH /me. */
+export const profileFormSchema = z.object({
+  fullName: createTextSchema(MAX_NAME_LENGTH).check(z.minLength(1)),
+  phone: createNumberSchema((digits) => parsePhone(digits) !== null).check(
+    z.overwrite((digits) => parsePhone(digits) ?? digits),
+  ),
+  address: createTextSchema(MAX_ADDRESS_LENGTH),
+  // The app never has the saved number, so null stands for it and is left out of the body.
+  taxRef: z.pipe(
+    z.nullable(createNumberSchema(isValidTaxRef)),
+    z.transform((digits) => digits ?? undefined),
+  ),
+  businessNumber: createNumberSchema(isValidBusinessNumber),
+});
+
+export type ProfileFormValues = z.input<typeof profileFormSchema>;
+export type ProfileFormOutput = z.output<typeof profileFormSchema>;
+export type ProfileFieldName = keyof ProfileFormValues;
+
+export function toProfileFormValues(profile: Profile): ProfileFormValues {
+  return {
+    fullName: profile.fullName,
+    phone: formatPhone(profile.phone ?? ''),
+    address: profile.address ?? '',
+    taxRef: profile.maskedTaxRef === null ? '' : null,
+    businessNumber: formatBusinessNumber(profile.businessNumber ?? ''),
+  };
+}
+
+/** Returns the fields that the server refused, in the order of the form. */
+export function listRejectedFields(error: unknown): ProfileFieldName[] {
+  if (!(error instanceof ApiError)) return [];
+  const fieldNames = Object.keys(profileFormSchema.shape) as ProfileFieldName[];
+  return fieldNames.filter((name) => error.fieldErrors.some(({ field }) => field === name));
+}
