@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/src/device/services';
+import { useProfileState } from '@/src/features/profile/hooks/useProfile';
+import { useSystemSetting } from '@/src/features/settings/hooks/useSystemSetting';
+import { Banner } from '@/src/shared/feedback/Banner';
+import { showToast } from '@/src/shared/feedback/toast';
+import { SwitchRow } from '@/src/shared/forms/SwitchRow';
+import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
+import { getErrorMessage } from '@/src/shared/lib/error-message';
+import { Icon } from '@/src/shared/ui/Icon';
+import { ListRow } from '@/src/shared/ui/ListRow';
+import { Spinner } from '@/src/shared/ui/Spinner';
+import { spacing } from '@/src/theme/tokens';
+
+/** The switch also governs emails, so it stays usable when the phone's permission is denied. */
+export function NotificationsRow(): ReactNode {
+  const { t } = useTranslation();
+  const { notifier, systemUi } = useServices();
+  const { profile, loadError, refreshProfile, updateProfile } = useProfileState((state) => state);
+  const permission = useSystemSetting(notifier.getPermission);
+  const [requestedValue, setRequestedValue] = useState(false);
+
+  const change = useAsyncAction(
+    async (notificationsEnabled: boolean) => {
+      setRequestedValue(notificationsEnabled);
+      if (notificationsEnabled) {
+        // Reminders are scheduled when the profile changes, so the permission comes first.
+        await notifier.requestPermission();
+        permission.reload();
+      }
+      await updateProfile({ notificationsEnabled });
+    },
+    (error) => showToast('error', getErrorMessage(error, t)),
+  );
+
+  const rowProps = {
+    icon: 'bell-outline',
+    title: t('settings.notifications.title'),
+    description: t('settings.notifications.description'),
+  } as const;
+
+  if (!profile && loadError) {
+    return (
+      <ListRow
+        {...rowProps}
+        description={t('settings.notifications.notLoaded')}
+        trailing={<Icon name="refresh" color="textMuted" />}
+        onPress={() => void refreshProfile()}
+      />
+    );
+  }
+  if (!profile) return <ListRow {...rowProps} trailing={<Spinner />} />;
+
+  const isOn = change.isPending ? requestedValue : profile.notificationsEnabled;
+  return (
+    <>
+      <SwitchRow {...rowProps} isOn={isOn} onChange={change.run} />
+      {isOn && permission.value === 'denied' && (
+        <View style={styles.banner}>
+          <Banner
+            tone="warning"
+            icon="bell-off-outline"
+            message={t('settings.notifications.blocked')}
+            action={{
+              label: t('settings.notifications.openSettings'),
+              onPress: () => void systemUi.openAppSettings(),
+            }}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingBottom: spacing.md },
+});
