@@ -1,0 +1,15 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/src/App';
+import { createNativeServices } from '@/src/device/native-services';
+import { enableForegroundNotifications } from '@/src/device/notifier';
+import { configureReachability } from '@/src/device/reachability';
+
+const services = createNativeServices(process.env.EXPO_PUBLIC_API_URL);
+
+configureReachability(services.apiUrl);
+enableForegroundNotifications();
+registerRootComponent(() => createElement(App, { services }));
