@@ -4,7 +4,14 @@
   outline: none;
 }
 
+/* A multiline input grows with its text on a phone. */
+#root textarea {
+  field-sizing: content;
+}
+
 * {
+  /* Font hinting on Linux makes word spacing uneven. */
+  text-rendering: geometricPrecision;
   scrollbar-width: none;
   -webkit-tap-highlight-color: transparent;
 }
