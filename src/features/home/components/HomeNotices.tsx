@@ -5,14 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
 import { useInvitations } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { Banner } from '@/src/shared/feedback/Banner';
+import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
 
-/** Notices about firms other than the current one. */
 export function HomeNotices(): ReactNode {
   const { t } = useTranslation();
   const invitationCount = useInvitations().pending.length;
 
   return (
     <>
+      <OfflineBanner />
       <RemovedWorkspaceNotice />
       {invitationCount > 0 && (
         <Banner

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
 import { useCurrentWorkspace, useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
-import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
@@ -43,22 +42,19 @@ export function WorkspaceHeader(): ReactNode {
   );
 
   return (
-    <View style={styles.header}>
-      <View style={styles.row}>
-        {canSwitch ? (
-          <Touchable
-            aria-label={t('home.switchFirmFrom', { firmName: workspace.name })}
-            onPress={() => setIsSheetOpen(true)}
-            style={[styles.row, styles.firm]}
-          >
-            {firmSummary}
-          </Touchable>
-        ) : (
-          <View style={[styles.row, styles.firm]}>{firmSummary}</View>
-        )}
-        <SettingsButton />
-      </View>
-      <OfflineBanner />
+    <View style={[styles.row, styles.header]}>
+      {canSwitch ? (
+        <Touchable
+          aria-label={t('home.switchFirmFrom', { firmName: workspace.name })}
+          onPress={() => setIsSheetOpen(true)}
+          style={[styles.row, styles.firm]}
+        >
+          {firmSummary}
+        </Touchable>
+      ) : (
+        <View style={[styles.row, styles.firm]}>{firmSummary}</View>
+      )}
+      <SettingsButton />
       <WorkspaceSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
@@ -66,7 +62,6 @@ export function WorkspaceHeader(): ReactNode {
 
 const styles = StyleSheet.create({
   header: {
-    gap: spacing.sm,
     paddingTop: spacing.md,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
