@@ -1,5 +1,45 @@
-import type { ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useState, type ReactNode } from 'react';
 
+import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import { useIncomingFiles } from '@/src/features/capture/hooks/useIncomingFiles';
+import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
+
+import { GroupingSheet } from './GroupingSheet';
+import { RefusalSheet } from './RefusalSheet';
+import { RemovedFirmSheet } from './RemovedFirmSheet';
+import { ResumeSheet } from './ResumeSheet';
+import { ShareFirmSheet } from './ShareFirmSheet';
+import { SourceSheet } from './SourceSheet';
+
+/** The sheets of Capture that can open above any signed-in screen. */
 export function CaptureSheets(): ReactNode {
-  return null;
+  const { draftStore } = useCaptureSession();
+  const workspaces = useWorkspaces();
+  const drafts = useDraftState((state) => state.drafts);
+  const removedFirmsById = new Map(
+    drafts
+      .filter(({ firm }) => !workspaces.some(({ id }) => id === firm.id))
+      .map(({ firm }) => [firm.id, firm]),
+  );
+
+  const [isResumeOffered, setIsResumeOffered] = useState(false);
+  const isReviewOpen = usePathname().startsWith('/capture');
+  if (isResumeOffered && isReviewOpen) setIsResumeOffered(false);
+  useIncomingFiles(() => {
+    setIsResumeOffered(draftStore.getState().drafts.some(({ isSubmitted }) => !isSubmitted));
+  });
+
+  return (
+    <>
+      <ResumeSheet isOpen={isResumeOffered} onClose={() => setIsResumeOffered(false)} />
+      <SourceSheet />
+      <ShareFirmSheet />
+      <GroupingSheet />
+      <RefusalSheet />
+      {Array.from(removedFirmsById.values(), (firm) => (
+        <RemovedFirmSheet key={firm.id} firm={firm} />
+      ))}
+    </>
+  );
 }

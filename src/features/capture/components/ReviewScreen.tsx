@@ -1,5 +1,116 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { useDraftState, usePickerState } from '@/src/features/capture/hooks/useCaptureSession';
+import { useFrozenValue } from '@/src/features/capture/hooks/useFrozenValue';
+import { useNavigateBackWhen } from '@/src/features/capture/hooks/useNavigateBackWhen';
+import { useReviewItems } from '@/src/features/capture/hooks/useReviewItems';
+import { useSendBatch } from '@/src/features/capture/hooks/useSendBatch';
+import { MAX_BATCH_SIZE, selectBatch, type DraftFirm } from '@/src/features/capture/lib/draft';
+import { getCommonRequest } from '@/src/features/capture/lib/review-items';
+import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { Banner } from '@/src/shared/feedback/Banner';
+import { Screen } from '@/src/shared/layout/Screen';
+import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
+import { Button } from '@/src/shared/ui/Button';
+import { Chip } from '@/src/shared/ui/Chip';
+import { Text } from '@/src/shared/ui/Text';
+import { BAR_MAX_FONT_SCALE } from '@/src/theme/tokens';
+
+import { BatchList } from './BatchList';
+import { ExitGuard } from './ExitGuard';
+import { SingleReview } from './SingleReview';
+
+/** Reviews the batch of the firm in the route, which need not be the current workspace. */
 export function ReviewScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { firmId } = useLocalSearchParams<{ firmId: string }>();
+  const firm = useWorkspaces().find(({ id }) => id === firmId);
+
+  if (firm) return <FirmReview key={firm.id} firm={firm} />;
+  return (
+    <Screen header={<ScreenHeader leadingButton="close" />}>
+      <Banner tone="info" icon="information-outline" message={t('errors.membership_required')} />
+    </Screen>
+  );
+}
+
+function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
+  const { t } = useTranslation();
+  const drafts = useDraftState((state) => state.drafts);
+  const incomingDraftIds = useDraftState((state) => state.incomingDraftIds);
+  const openSourceSheet = usePickerState((state) => state.openSourceSheet);
+  const sending = useSendBatch(firm);
+
+  const currentBatch = selectBatch(drafts, firm.id);
+  const isEmpty = currentBatch.length === 0 && incomingDraftIds.length === 0;
+  const isBeingQueued = currentBatch.some(({ isSubmitted }) => isSubmitted);
+  useNavigateBackWhen(isEmpty);
+
+  // The screen keeps its content while the drafts move to the upload queue and while it closes.
+  const batch = selectBatch(useFrozenValue(drafts, isEmpty || isBeingQueued), firm.id);
+  const items = useReviewItems(batch);
+  const documentCount = new Set([...batch.map(({ id }) => id), ...incomingDraftIds]).size;
+  const isList = documentCount > 1;
+
+  function addDocuments(): void {
+    openSourceSheet({ firm, request: getCommonRequest(batch) ?? null }, { isContinuous: true });
+  }
+
+  return (
+    <>
+      <Screen
+        isScrollable={!isList}
+        header={
+          <ScreenHeader
+            leadingButton="close"
+            title={isList ? t('capture.batch.title', { documentCount }) : t('capture.review.title')}
+            action={
+              isList &&
+              documentCount < MAX_BATCH_SIZE && (
+                <Chip icon="plus" label={t('capture.batch.addMore')} onPress={addDocuments} />
+              )
+            }
+          />
+        }
+        footer={
+          <>
+            {isList && (
+              <Text
+                variant="caption"
+                color="textMuted"
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+              >
+                {t('capture.send.recipient', { firmName: firm.name })}
+              </Text>
+            )}
+            <Button
+              icon="send"
+              label={
+                isList
+                  ? t('capture.send.all', { documentCount })
+                  : t('capture.send.toFirm', { firmName: firm.name })
+              }
+              isLoading={sending.isPending}
+              onPress={sending.run}
+            />
+          </>
+        }
+      >
+        {isList ? (
+          <BatchList firmId={firm.id} items={items} documentCount={documentCount} />
+        ) : (
+          <SingleReview item={items[0]} />
+        )}
+      </Screen>
+      <ExitGuard
+        isEnabled={!isEmpty && !sending.isPending}
+        firmId={firm.id}
+        documentCount={documentCount}
+      />
+    </>
+  );
 }

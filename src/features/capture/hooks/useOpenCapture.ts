@@ -1,5 +1,12 @@
-import { router } from 'expo-router';
+import type { DraftRequest } from '@/src/features/capture/lib/draft';
+import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
 
-export function useOpenCapture(): (request?: { id: string; title: string }) => void {
-  return () => router.navigate('/capture');
+import { usePickerState } from './useCaptureSession';
+
+/** Returns the function that opens Capture for the current firm, with `request` preselected. */
+export function useOpenCapture(): (request?: DraftRequest) => void {
+  const firm = useCurrentWorkspace();
+  const openSourceSheet = usePickerState((state) => state.openSourceSheet);
+
+  return (request) => openSourceSheet({ firm, request: request ?? null });
 }

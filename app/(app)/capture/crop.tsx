@@ -1,0 +1,1 @@
+export { CropScreen as default } from '@/src/features/capture/components/CropScreen';

@@ -1,0 +1,25 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useFileUri } from '@/src/shared/hooks/useFileUri';
+
+interface PageImageProps {
+  path: string;
+  contentFit: 'cover' | 'contain';
+}
+
+/** Fills its parent with a draft's image. The parent carries the accessible name. */
+export function PageImage({ path, contentFit }: PageImageProps): ReactNode {
+  const uri = useFileUri(path);
+
+  if (!uri) return null;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={{ uri }}
+      contentFit={contentFit}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

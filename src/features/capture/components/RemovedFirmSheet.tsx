@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import { selectBatch, type DraftFirm } from '@/src/features/capture/lib/draft';
+import { openReview } from '@/src/features/capture/lib/navigation';
+import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { ConfirmationSheet } from '@/src/shared/feedback/ConfirmationSheet';
+import { Sheet } from '@/src/shared/feedback/Sheet';
+import { Button } from '@/src/shared/ui/Button';
+import { RowGroup } from '@/src/shared/ui/RowGroup';
+import { Text } from '@/src/shared/ui/Text';
+
+import { DraftCopyRow } from './DraftCopyRow';
+
+/** Asks what becomes of the drafts for a firm that removed the client. Closing it keeps them. */
+export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
+  const { t } = useTranslation();
+  const { draftStore } = useCaptureSession();
+  const workspaces = useWorkspaces();
+  const drafts = useDraftState((state) => state.drafts);
+  const batch = selectBatch(drafts, firm.id);
+  const [openSheet, setOpenSheet] = useState<'options' | 'discard' | null>('options');
+
+  function moveBatch({ id, name }: DraftFirm): void {
+    void draftStore.updateDrafts(batch, { firm: { id, name }, request: null });
+    openReview(id);
+  }
+
+  return (
+    <>
+      <Sheet
+        isOpen={openSheet === 'options'}
+        title={t('capture.removedFirm.title', { count: batch.length })}
+        onClose={() => setOpenSheet(null)}
+      >
+        <Text color="textMuted">{t('capture.removedFirm.message', { firmName: firm.name })}</Text>
+        <RowGroup>
+          {batch.map((draft) => (
+            <DraftCopyRow key={draft.id} draft={draft} />
+          ))}
+        </RowGroup>
+        {workspaces.map((workspace) => (
+          <Button
+            key={workspace.id}
+            label={t('capture.removedFirm.move', { firmName: workspace.name })}
+            variant="secondary"
+            onPress={() => moveBatch(workspace)}
+          />
+        ))}
+        <Button
+          label={t('common.discard')}
+          variant="dangerText"
+          onPress={() => setOpenSheet('discard')}
+        />
+      </Sheet>
+      <ConfirmationSheet
+        isOpen={openSheet === 'discard'}
+        title={t('capture.discard.title', { count: batch.length })}
+        message={t('capture.discard.message')}
+        confirmLabel={t('common.discard')}
+        isDestructive
+        onConfirm={() => void draftStore.removeDrafts(batch)}
+        onClose={() => setOpenSheet('options')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/src/device/services';
+import { useWorkspaceStores } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { showToast } from '@/src/shared/feedback/toast';
+
+import { useCaptureSession, usePickerState } from './useCaptureSession';
+
+/**
+ * Imports the files that reach the app from outside: shares, and the photos of a picker that
+ * outlived the app's process. Calls `onLaunchWithoutFiles` when the app starts with neither.
+ */
+export function useIncomingFiles(onLaunchWithoutFiles: () => void): void {
+  const { t } = useTranslation();
+  const { fileSharing } = useServices();
+  const { receiveSharedFiles } = useCaptureSession();
+  const recoverPendingPhotos = usePickerState((state) => state.recoverPendingPhotos);
+  const { items: workspaces, isLoaded } = useStore(useWorkspaceStores().workspaceList);
+  const hasWorkspace = workspaces.length > 0;
+  // The start screen's redirect would replace a review screen that opened before it.
+  const isOnStartScreen = usePathname() === '/';
+  const isReady = hasWorkspace ? !isOnStartScreen : isLoaded;
+
+  async function receiveShare(): Promise<boolean> {
+    const result = await receiveSharedFiles(workspaces).catch(() => 'failed' as const);
+    if (result === 'failed') showToast('error', t('capture.share.failed'));
+    if (result === 'no_firm') showToast('info', t('capture.share.noFirm'));
+    return result === 'handled';
+  }
+
+  const handleShare = useEffectEvent(() => void receiveShare());
+  const handleLaunch = useEffectEvent(async () => {
+    const hasPendingPhotos = await recoverPendingPhotos().catch(() => false);
+    const hasSharedFiles = await receiveShare();
+    if (!hasPendingPhotos && !hasSharedFiles) onLaunchWithoutFiles();
+  });
+
+  useEffect(() => {
+    if (!isReady) return;
+    void handleLaunch();
+    return fileSharing.subscribeToIncomingFiles(handleShare);
+  }, [fileSharing, isReady, hasWorkspace]);
+}

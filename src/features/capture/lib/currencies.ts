@@ -1,0 +1,23 @@
+/** In the order of the currency list. `symbols` are what people type beside an amount. */
+export const CURRENCIES = [
+  { code: 'AUD', symbols: ['$', 'A$', 'AU$', '$A'] },
+  { code: 'NZD', symbols: ['$', 'NZ$'] },
+  { code: 'USD', symbols: ['$', 'US$'] },
+  { code: 'EUR', symbols: ['€'] },
+  { code: 'GBP', symbols: ['£'] },
+  { code: 'AED', symbols: [] },
+  { code: 'CAD', symbols: ['$', 'C$', 'CA$'] },
+  { code: 'CHF', symbols: [] },
+  { code: 'CNY', symbols: ['¥', '元', 'RMB'] },
+  { code: 'FJD', symbols: ['$', 'FJ$'] },
+  { code: 'HKD', symbols: ['$', 'HK$'] },
+  { code: 'IDR', symbols: ['RP'] },
+  { code: 'INR', symbols: ['₹'] },
+  { code: 'JPY', symbols: ['¥', '円'] },
+  { code: 'KRW', symbols: ['₩'] },
+  { code: 'MYR', symbols: ['RM'] },
+  { code: 'PHP', symbols: ['₱'] },
+  { code: 'SGD', symbols: ['$', 'S$'] },
+  { code: 'THB', symbols: ['฿'] },
+  { code: 'VND', symbols: ['₫', 'Đ'] },
+] as const;

@@ -1,0 +1,44 @@
+import type { FileStorage } from '@/src/device/file-storage';
+import { createId } from '@/src/shared/lib/id';
+
+import { listFilePaths, type DraftPage } from './draft';
+import type { FileExtension } from './file-inspection';
+
+/** The files of one user's drafts. A failed deletion is repeated by `deleteOrphans`. */
+export interface DraftFiles {
+  /** Copies a temporary file under a generated name, and resolves to its path. */
+  storeFile: (sourceUri: string, extension: FileExtension) => Promise<string>;
+  /** Rejects when the file does not exist. */
+  resolveUri: (path: string) => Promise<string>;
+  /** Deletes the files of `removedPages` that `remainingPages` do not share. Never rejects. */
+  deletePageFiles: (removedPages: DraftPage[], remainingPages: DraftPage[]) => Promise<void>;
+  /** Deletes every file that is not part of `allPages`. */
+  deleteOrphans: (allPages: DraftPage[]) => Promise<void>;
+}
+
+export function createDraftFiles(fileStorage: FileStorage, userDirectoryPath: string): DraftFiles {
+  const directoryPath = `${userDirectoryPath}/drafts`;
+
+  async function deleteUnusedFiles(paths: string[], pages: DraftPage[]): Promise<void> {
+    const usedPaths = new Set(listFilePaths(pages));
+    const unusedPaths = paths.filter((path) => !usedPaths.has(path));
+    await Promise.allSettled(unusedPaths.map((path) => fileStorage.deleteFile(path)));
+  }
+
+  return {
+    storeFile: async (sourceUri, extension) => {
+      const path = `${directoryPath}/${createId()}.${extension}`;
+      await fileStorage.copyFile(sourceUri, path);
+      return path;
+    },
+    resolveUri: async (path) => {
+      const uri = await fileStorage.getFileUri(path);
+      if (uri === null) throw new Error(`No file exists at path ${path}`);
+      return uri;
+    },
+    deletePageFiles: (removedPages, remainingPages) =>
+      deleteUnusedFiles(listFilePaths(removedPages), remainingPages),
+    deleteOrphans: async (allPages) =>
+      deleteUnusedFiles(await fileStorage.listFiles(directoryPath), allPages),
+  };
+}

@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openReview(firmId: string): void {
+  router.navigate({ pathname: '/capture', params: { firmId } });
+}

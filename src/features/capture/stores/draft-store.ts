@@ -1,0 +1,156 @@
+import pLimit from 'p-limit';
+import * as z from 'zod/mini';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { draftSchema, type Draft, type DraftPage } from '@/src/features/capture/lib/draft';
+import type { DraftFiles } from '@/src/features/capture/lib/draft-files';
+import { getRefusalReason, type Refusal } from '@/src/features/capture/lib/file-inspection';
+import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
+import { createRecordTable } from '@/src/shared/lib/record-table';
+
+const CONSENT_RECORD_ID = 'text';
+
+export interface DraftState {
+  /** The drafts for all firms, oldest first. */
+  drafts: Draft[];
+  /** For each file that is waiting to be copied, the id of the draft that it creates or joins. */
+  incomingDraftIds: string[];
+  /** Refused files that the user has not acknowledged. */
+  refusals: Refusal[];
+  hasTextConsent: boolean;
+  hasSaveFailed: boolean;
+  /** False outside the signed-in session, which stops background work. */
+  isActive: boolean;
+}
+
+/** A change shows at once. Its promise resolves once it is stored or `hasSaveFailed` is set. */
+export interface DraftStore extends StoreApi<DraftState> {
+  restoreDrafts: () => Promise<void>;
+  getDraft: (draftId: string | undefined) => Draft | undefined;
+  addDraft: (draft: Draft) => Promise<void>;
+  updateDraft: (draftId: string, getChanges: (draft: Draft) => Partial<Draft>) => Promise<void>;
+  updateDrafts: (drafts: Draft[], changes: Partial<Draft>) => Promise<void>;
+  removeDrafts: (drafts: Draft[]) => Promise<void>;
+  /** Removes the draft when no page is left. */
+  replacePage: (draftId: string, pageId: string, replacements: DraftPage[]) => Promise<void>;
+  setTextConsent: (hasTextConsent: boolean) => Promise<void>;
+  retryFailedWrites: () => Promise<void>;
+  reportRefusal: (fileName: string | null, error: unknown) => void;
+}
+
+export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFiles): DraftStore {
+  const draftTable = createRecordTable(storage, {
+    tableName: 'drafts',
+    formatVersion: 1,
+    schema: draftSchema,
+  });
+  const consentTable = createRecordTable(storage, {
+    tableName: 'capture-consent',
+    formatVersion: 1,
+    schema: z.boolean(),
+  });
+  const store = createStore<DraftState>(() => ({
+    drafts: [],
+    incomingDraftIds: [],
+    refusals: [],
+    hasTextConsent: true,
+    hasSaveFailed: false,
+    isActive: false,
+  }));
+  const { getState, setState } = store;
+  const runInOrder = pLimit(1);
+  const failedWrites: (() => Promise<void>)[] = [];
+
+  /** `write` stores the state that is current when it runs, so it is safe to repeat later. */
+  function queueWrite(write: () => Promise<void>): Promise<void> {
+    return runInOrder(write).catch(() => {
+      failedWrites.push(write);
+      setState({ hasSaveFailed: true });
+    });
+  }
+
+  function getDraft(draftId: string | undefined): Draft | undefined {
+    return getState().drafts.find(({ id }) => id === draftId);
+  }
+
+  function saveDraft({ id, pages: previousPages }: Draft): Promise<void> {
+    return queueWrite(async () => {
+      const draft = getDraft(id);
+      await (draft ? draftTable.writeRecord(id, draft) : draftTable.removeRecord(id));
+      // Files go last, so that a stored draft never refers to a deleted file.
+      await draftFiles.deletePageFiles(previousPages, draft?.pages ?? []);
+    });
+  }
+
+  /** Removes a draft for which `transform` returns no pages. */
+  async function changeDrafts(ids: string[], transform: (draft: Draft) => Draft): Promise<void> {
+    const { drafts } = getState();
+    setState({
+      drafts: drafts
+        .map((draft) => (ids.includes(draft.id) ? transform(draft) : draft))
+        .filter(({ pages }) => pages.length > 0),
+    });
+    await Promise.all(drafts.filter(({ id }) => ids.includes(id)).map(saveDraft));
+  }
+
+  function updateDrafts(drafts: Draft[], changes: Partial<Draft>): Promise<void> {
+    const ids = drafts.map(({ id }) => id);
+    return changeDrafts(ids, (draft) => ({ ...draft, ...changes }));
+  }
+
+  return {
+    ...store,
+    getDraft,
+    updateDrafts,
+
+    restoreDrafts: async () => {
+      // An unreadable choice may have been a refusal.
+      const storedConsent = await consentTable.readRecord(CONSENT_RECORD_ID).catch(() => false);
+      setState({ hasTextConsent: storedConsent ?? true });
+
+      const ids = await draftTable.listIds();
+      const records = await Promise.all(
+        ids.map((id) => draftTable.readRecord(id).catch(() => null)),
+      );
+      const drafts = records.filter((record) => record !== null);
+      setState({ drafts: drafts.sort((first, second) => first.sequence - second.sequence) });
+      // An unreadable record stays in storage, and its files cannot be told from orphans.
+      if (drafts.length === ids.length) {
+        await draftFiles.deleteOrphans(drafts.flatMap(({ pages }) => pages));
+      }
+    },
+
+    addDraft: (draft) => {
+      setState({ drafts: [...getState().drafts, draft] });
+      return saveDraft(draft);
+    },
+
+    updateDraft: (draftId, getChanges) =>
+      changeDrafts([draftId], (draft) => ({ ...draft, ...getChanges(draft) })),
+
+    removeDrafts: (drafts) => updateDrafts(drafts, { pages: [] }),
+
+    replacePage: (draftId, pageId, replacements) =>
+      changeDrafts([draftId], (draft) => ({
+        ...draft,
+        pages: draft.pages.flatMap((page) => (page.id === pageId ? replacements : [page])),
+      })),
+
+    setTextConsent: (hasTextConsent) => {
+      setState({ hasTextConsent });
+      return queueWrite(() =>
+        consentTable.writeRecord(CONSENT_RECORD_ID, getState().hasTextConsent),
+      );
+    },
+
+    retryFailedWrites: async () => {
+      setState({ hasSaveFailed: false });
+      await Promise.all(failedWrites.splice(0).map(queueWrite));
+    },
+
+    reportRefusal: (fileName, error) =>
+      setState({
+        refusals: [...getState().refusals, { fileName, reason: getRefusalReason(error) }],
+      }),
+  };
+}
