@@ -1,7 +1,9 @@
 import { classifyLine } from './line-kinds';
 
-const CUSTOMER_HEADING =
-  /^(?:(?:bill(?:ed)?|invoiced?|sold|ship|deliver|issued) to\b|(?:to|customer|client|attn|attention)(?: name| details)? ?(?::|$))\W*/i;
+const HEADING_PHRASE = /(?:bill(?:ed)?|invoiced?|sold|ship|deliver|issued) to\b/.source;
+// A single word needs a colon or its own line, to differ from "Customer copy".
+const HEADING_WORD = /(?:to|customer|client|attn|attention)(?: name| details)? ?(?::|$)/.source;
+const CUSTOMER_HEADING = new RegExp(`^(?:${HEADING_PHRASE}|${HEADING_WORD})\\W*`, 'i');
 /** A street, a locality and a business number. */
 const MAX_CONTACT_LINE_COUNT = 3;
 

@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 
-export type DateMatch = { isoDate: string; startIndex: number; endIndex: number };
+type DateMatch = { isoDate: string; startIndex: number; endIndex: number };
 
 type DateFormat = { pattern: RegExp; order: 'DMY' | 'MDY' | 'YMD' };
 
@@ -13,12 +13,19 @@ const ORDINAL_DAY = /(\d{1,2})(?:st|nd|rd|th)?/.source;
 const NUMBER = /(\d{1,2})/.source;
 const FULL_YEAR = /(20\d\d)/.source;
 // Two digits before a colon or a decimal point are an hour or an amount.
-const YEAR = /(20\d\d(?!\d(?!\d:))|\d\d(?!\d|[:./-]\d))/.source;
+const YEAR = /(20\d\d(?!\d(?!\d:))|\d\d(?!\d|[:./]\d|-\d+(?![\d:])))/.source;
+const TIME = /\d\d:\d\d:\d\d/.source;
 const GAP = /[ ,./'-]{0,3}/.source;
+
+/** Rules out most lines in one pass, before each format is tried. */
+const POSSIBLE_DATE = new RegExp(
+  `[./-] ?${NUMBER} ?[./-]|${MONTH_NAME}${GAP}\\d|${FULL_YEAR}`,
+  'i',
+);
 
 function createFormat(order: DateFormat['order'], source: string): DateFormat {
   // A date does not start in the middle of a reference number.
-  return { order, pattern: new RegExp(`(?<!\\d|\\d[./-])${source}`, 'gi') };
+  return { order, pattern: new RegExp(`(?<!\\d|(?<!:\\d)\\d[./-])${source}`, 'gi') };
 }
 
 function joinNumbers(first: string, second: string, third: string): string[] {
@@ -33,7 +40,7 @@ const DATE_FORMATS: DateFormat[] = [
   ),
   createFormat('YMD', `${FULL_YEAR}[ /-]${MONTH_NAME}[ /-]${NUMBER}(?![\\d,])`),
   createFormat('DMY', `(?<!\\d:)${ORDINAL_DAY}(?: of)?${GAP}${MONTH_NAME}${GAP}${YEAR}`),
-  createFormat('MDY', `\\b${MONTH_NAME}${GAP}${ORDINAL_DAY}\\b${GAP}${YEAR}`),
+  createFormat('MDY', `\\b${MONTH_NAME}${GAP}${ORDINAL_DAY}\\b(?: ${TIME})?${GAP}${YEAR}`),
   createFormat('MDY', `${NUMBER}/${NUMBER}/${YEAR}`),
   createFormat('DMY', `(?<=^|date\\W{1,3})(\\d\\d) ?(\\d\\d) ?${FULL_YEAR}\\b`),
   createFormat('YMD', `(?<=^|date\\W{1,3})${FULL_YEAR}(\\d\\d)(\\d\\d)\\b`),
@@ -55,7 +62,7 @@ function parseIsoDate(match: RegExpMatchArray, order: DateFormat['order']): stri
 
 /** Lists the calendar dates in `line` from left to right. */
 export function findDates(line: string): DateMatch[] {
-  if (!/\d\d/.test(line)) return [];
+  if (!POSSIBLE_DATE.test(line)) return [];
   const dates: DateMatch[] = [];
   for (const { pattern, order } of DATE_FORMATS) {
     for (const match of line.matchAll(pattern)) {

@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { subYears } from 'date-fns/subYears';
 
@@ -15,7 +16,6 @@ type DateCell = { label: DateLabel | null; isoDate: string | null; hasTime: bool
 const MAX_AGE_YEARS = 20;
 /** The supplier's time zone can be a day ahead of the phone's. */
 const MAX_FUTURE_DAYS = 1;
-const MAX_LABEL_LENGTH = 30;
 
 const ISSUE_LABEL = createWordPattern([
   /(?:invoice|inv|issue|bill|receipt|sale|purchase|transaction|statement|tax|note) date/,
@@ -23,10 +23,12 @@ const ISSUE_LABEL = createWordPattern([
 ]);
 const UNRELATED_LABEL = createWordPattern([
   /due|(?:pay|paid|payable|return|use) by|exp|expiry|expires?|valid|until|before|ends/,
-  /period|next|previous|last|birth|dob|(?:delivery|start|end) date|arrival|check.?in/,
+  /period|next|previous|last|birth|dob|(?:delivery|start|end) date|arrival|departure|check.?in/,
 ]);
 const GENERIC_LABEL = /date\b/i;
-const AMOUNT_LABEL = /\b(?:amount|balance|total|change|bill)\b(?!.*\b(?:date|by|period)\b)/i;
+/** A card's "Expiry date" is excluded: its value has no day, so it would label a later date. */
+const STANDALONE_LABEL =
+  /^(?!exp)(?:[a-z ]{0,20}(?:date|period| by)[a-z ]{0,12}|due|issued|arrival|departure)\W*$/i;
 const RANGE_SEPARATOR = /^ ?(?:-|to) ?$/i;
 const TIME = /\b\d{1,2} ?: ?\d\d/;
 
@@ -39,9 +41,7 @@ function classifyDateLabel(text: string): DateLabel | null {
 function splitIntoDateCells(line: string, nextLine: string): DateCell[] {
   const dates = findDates(line);
   if (dates.length === 0) {
-    const canBeLabel =
-      line.length <= MAX_LABEL_LENGTH && !/\d/.test(line) && !AMOUNT_LABEL.test(line);
-    const label = canBeLabel ? classifyDateLabel(line) : null;
+    const label = STANDALONE_LABEL.test(line) ? classifyDateLabel(line) : null;
     return label ? [{ label, isoDate: null, hasTime: false }] : [];
   }
   return dates.flatMap(({ isoDate, startIndex, endIndex }, index) => {
@@ -53,12 +53,17 @@ function splitIntoDateCells(line: string, nextLine: string): DateCell[] {
     return {
       label: startsRange ? 'unrelated' : classifyDateLabel(precedingText),
       isoDate,
-      hasTime: TIME.test(line) || TIME.test(nextLine),
+      hasTime: TIME.test(line) || nextLine.search(TIME) === 0,
     };
   });
 }
 
-/** `group` is a run of labels followed by a run of dates, which take the nearest labels in order. */
+/** A group is a run of labels followed by a run of dates. */
+function isSameGroup(previous: DateCell, cell: DateCell): boolean {
+  return previous.isoDate === null || cell.isoDate !== null;
+}
+
+/** The dates of `group` take its last labels, in order. */
 function labelDates(group: DateCell[]): DateCell[] {
   const dates = group.filter(({ isoDate }) => isoDate !== null);
   const labels = group.filter(({ isoDate }) => isoDate === null).slice(-dates.length);
@@ -68,14 +73,20 @@ function labelDates(group: DateCell[]): DateCell[] {
   }));
 }
 
+function getDateLimits(referenceDate: string): { minDate: string; maxDate: string } {
+  const date = parseISO(referenceDate);
+  if (!isValid(date)) throw new RangeError(`referenceDate "${referenceDate}" is not YYYY-MM-DD`);
+  return {
+    minDate: formatISO(subYears(date, MAX_AGE_YEARS), { representation: 'date' }),
+    maxDate: formatISO(addDays(date, MAX_FUTURE_DAYS), { representation: 'date' }),
+  };
+}
+
 /** Returns the date of issue as YYYY-MM-DD, never a due date, an expiry or a billing period. */
 export function findDocumentDate(lines: string[], referenceDate: string): string | null {
-  const formatDate = (date: Date): string => formatISO(date, { representation: 'date' });
-  const minDate = formatDate(subYears(parseISO(referenceDate), MAX_AGE_YEARS));
-  const maxDate = formatDate(addDays(parseISO(referenceDate), MAX_FUTURE_DAYS));
-
+  const { minDate, maxDate } = getDateLimits(referenceDate);
   const cells = lines.flatMap((line, index) => splitIntoDateCells(line, lines[index + 1] ?? ''));
-  const candidates = groupAdjacent(cells, (previous, cell) => !previous.isoDate || !!cell.isoDate)
+  const candidates = groupAdjacent(cells, isSameGroup)
     .flatMap(labelDates)
     .filter(({ label }) => label !== 'unrelated')
     .filter(({ isoDate }) => isoDate !== null && isoDate >= minDate && isoDate <= maxDate);

@@ -23,6 +23,16 @@ function findCashOutValues(amounts: LabelledAmount[]): number[] {
   return [...selectValues(amounts, ['cashOut']), ...selectValues(rowsUnderPurchase, ['payment'])];
 }
 
+function findDeductions(amounts: LabelledAmount[]): number[] {
+  const credits = amounts.filter(({ isNegative }) => isNegative);
+  return [...selectValues(amounts, ['discount']), ...selectValues(credits, TOTAL_LABELS)];
+}
+
+function sumItemsAboveCashOut(amounts: LabelledAmount[]): number {
+  const cashOutIndex = amounts.findIndex(({ label }) => label === 'cashOut');
+  return amounts.slice(0, Math.max(0, cashOutIndex)).reduce((sum, { cents }) => sum + cents, 0);
+}
+
 /** Replaces each label whose wording the amounts contradict. */
 export function correctLabels(amounts: LabelledAmount[]): LabelledAmount[] {
   const totals = selectValues(amounts, TOTAL_LABELS).filter((cents) => cents > 0);
@@ -32,20 +42,31 @@ export function correctLabels(amounts: LabelledAmount[]): LabelledAmount[] {
 
   const isRoundedTotal = createOffsetTest(totals, ROUNDING_OFFSETS);
   const isRemainingBalance = createOffsetTest(totals, selectValues(amounts, ['payment']));
-  const isBeforeAddition = createOffsetTest(totals, selectValues(amounts, ['surcharge', 'gst']));
+  const isBeforeAdjustment = createOffsetTest(totals, [
+    ...selectValues(amounts, ['surcharge', 'gst']),
+    ...findDeductions(amounts).map((cents) => -cents),
+  ]);
   const includesCashOut = createOffsetTest(
-    charges,
+    [...charges, sumItemsAboveCashOut(amounts)].filter((cents) => cents > 0),
     findCashOutValues(amounts).map((cents) => -cents),
   );
+  const lastTotalCents =
+    totals.findLast(
+      (cents) => !isPlausibleTax(cents, largestChargeCents) && !includesCashOut(cents),
+    ) ?? 0;
 
   function correctLabel(label: AmountLabel | null, cents: number): AmountLabel | null {
     // Dockets print both "Total incl. GST" and "Total includes GST" beside either amount.
-    if (label === 'totalWithGst' && isPlausibleTax(cents, largestChargeCents)) return 'gst';
+    const isTaxSized = cents > 0 && isPlausibleTax(cents, largestChargeCents);
+    if (label === 'totalWithGst' && isTaxSized) return 'gst';
     if (label === 'gst' && cents === largestCents && amounts.length > 1) return null;
     if (label === 'rounding' && isRoundedTotal(cents)) return 'total';
     if (label === 'amountDue' && isRemainingBalance(cents)) return 'unrelated';
-    if ((isTotalLabel(label) || label === 'payment') && includesCashOut(cents)) return 'cashOut';
-    if (isTotalLabel(label) && isBeforeAddition(cents)) return 'subtotal';
+    const isCharge = isTotalLabel(label) || label === 'payment';
+    if (isCharge && includesCashOut(cents)) return 'totalWithCashOut';
+    if (isTotalLabel(label) && isBeforeAdjustment(cents)) return 'subtotal';
+    // A smaller total above the last one is that of a section, such as parts or labour.
+    if (isTotalLabel(label) && cents > 0 && cents < lastTotalCents) return 'subtotal';
     return label;
   }
 

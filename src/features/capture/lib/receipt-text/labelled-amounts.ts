@@ -10,18 +10,31 @@ export type LabelledAmount = Amount & {
   probableLabel: AmountLabel | null;
 };
 
-/** Returns the last blocks of `textCells` if they have exactly `rowCount` lines between them. */
+function hasLabel(cell: Cell | undefined): boolean {
+  return Boolean(cell?.label);
+}
+
+/** Returns the last `rowCount` of `textCells` if they form a column of their own. */
 function findMatchingColumn(textCells: Cell[], rowCount: number): Cell[] | null {
   if (textCells.length < rowCount) return null;
   const column = textCells.slice(-rowCount);
+
+  const cellAbove = textCells.at(-rowCount - 1);
+  const startsBlock = cellAbove?.blockIndex !== column[0]?.blockIndex;
+  const isRunOfLabels = !hasLabel(cellAbove) && hasLabel(column[0]) && hasLabel(column.at(-1));
+  if (!startsBlock && !isRunOfLabels) return null;
+
   const blocks = groupAdjacent(column, (previous, cell) => previous.blockIndex === cell.blockIndex);
-  const precedingCell = textCells.at(-rowCount - 1);
-  const splitsLabelBlock =
-    precedingCell?.blockIndex === column[0]?.blockIndex &&
-    (precedingCell?.label !== null || column[0]?.label === null || column.at(-1)?.label === null);
-  const joinsUnrelatedBlocks =
-    blocks.length > 1 && blocks.some((block) => block.every(({ label }) => label === null));
-  return splitsLabelBlock || joinsUnrelatedBlocks ? null : column;
+  return blocks.length === 1 || blocks.every((block) => block.some(hasLabel)) ? column : null;
+}
+
+/** Takes the labels of whole blocks, from the last upwards, until there are `rowCount` of them. */
+function selectNearestLabels(textCells: Cell[], rowCount: number): AmountLabel[] {
+  const labelCells = textCells.filter(hasLabel);
+  const firstBlockIndex = labelCells.at(-rowCount)?.blockIndex ?? 0;
+  return labelCells
+    .filter(({ blockIndex }) => blockIndex >= firstBlockIndex)
+    .flatMap(({ label }) => label ?? []);
 }
 
 /** `group` is a run of texts followed by a run of amounts. */
@@ -39,7 +52,7 @@ function labelGroup(group: Cell[]): LabelledAmount[] {
   }
 
   // Surplus amounts are item prices above the labels, unless a single label heads a table row.
-  const labels = textCells.flatMap(({ label }) => label ?? []);
+  const labels = selectNearestLabels(textCells, amounts.length);
   const offset = textCells.length === 1 ? 0 : Math.min(0, labels.length - amounts.length);
   return amounts.map((amount, index) => ({
     ...amount,
@@ -48,8 +61,11 @@ function labelGroup(group: Cell[]): LabelledAmount[] {
   }));
 }
 
+function isCompleteRow({ text, amount }: Cell): boolean {
+  return text !== '' && amount !== null;
+}
+
 function isSameGroup(previous: Cell, cell: Cell): boolean {
-  const isCompleteRow = ({ text, amount }: Cell): boolean => text !== '' && amount !== null;
   if (isCompleteRow(previous) || isCompleteRow(cell)) return false;
   return previous.amount === null || cell.amount !== null;
 }

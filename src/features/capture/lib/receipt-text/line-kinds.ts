@@ -7,6 +7,7 @@ export type LineKind =
 
 export const LEGAL_SUFFIX = createWordPattern([
   /pty\W{0,2}(?:ltd|limited)|p\/l|ltd|limited$|inc(?=\.?$)|llc|plc|plt/,
+  // Malaysian forms, with common misreadings of "Sdn Bhd".
   /s[do]n\W{0,3}bh[do]|sdn|bhd|berhad|s\/b|enterprises?$|trading$/,
 ]);
 
@@ -15,7 +16,7 @@ const ADDRESS = createWordPattern([
   /\d.* (?:st|street|road|ave?|avenue|dr|drive|highway|parade|lane|pl|place|way)/,
   /\d.* (?:crescent|ct|court|terrace|boulevard|circuit|close|floor)/,
   /(?:rd|hwy|pde|cres|tce|blvd)(?=$|[,.]| and | &)|cnr|jalan|jln/,
-  /(?:nsw|vic|qld|sa|wa|tas|nt|act),? \d{4}|^\d{4,5} [a-z]+/,
+  /(?:nsw|vic|qld|sa|wa|tas|nt|act),? \d{4}|^(?!1[38]00)\d{4,5} [a-z]+/,
 ]);
 
 const CONTACT = createWordPattern([
@@ -29,16 +30,17 @@ const COLUMN_HEADING = createWordPattern([/description|qty|quantity|^(?:items?|p
 
 const BOILERPLATE = createWordPattern([
   /(?:customer|merchant|cardholder) copy|duplicate|reprint|eftpos|approved|posted|thanks?|please/,
-  /cashier|operator|served|date|subtotal|amount|goods sold|formerly|page \d+/,
-  /^(?:table|order|terminal|register|account|job|ref|reference)\W*(?:no|number|id|\d+|$)/,
-  /^(?:welcome|original|copy|refund|return|sale|cash|paid|total|change|time|from|purchase)(?: to)?\W*$/,
+  /cashier|operator|served|date|subtotal|amount|due|goods sold|formerly|page \d+/,
+  /^(?:table|order|terminal|register|machine|account|job|ref|reference)\W*(?:no|number|id|\d+|$)/,
+  /^(?:welcome(?: to)?|your|simplified|original|copy|from|time)\W*$/,
+  /^(?:refund|return|sale|purchase|cash(?: bill| sales?)?|paid|total|change)\W*$/,
   // The bank that supplies a card terminal prints its name above the merchant's.
   /^(?:anz|nab|westpac|commonwealth bank|commbank|tyro|square|zeller|suncorp|st\.? george)$/,
 ]);
 
 function isMostlyLetters(line: string): boolean {
   const letterCount = line.replace(/[^a-zà-ÿ]/gi, '').length;
-  return letterCount >= 2 && letterCount >= line.replace(/[ .]/g, '').length * 0.6;
+  return letterCount >= 2 && letterCount > line.replace(/[ .]/g, '').length / 2;
 }
 
 /** Classifies a line of a letterhead. Whatever is not recognisably something else is a name. */

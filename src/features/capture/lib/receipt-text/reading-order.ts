@@ -16,16 +16,17 @@ function labelAmountsFromFollowingText(cells: Cell[]): LabelledAmount[] {
 
 /**
  * Labels the amounts of `cells`. In a tilted photo each amount is recognised before its label.
- * That order applies when it both pairs more labels and gives a total with more evidence.
+ * That order applies when it pairs more labels and gives a total with more evidence. One pair is
+ * not enough: it can be the last item above an illegible total.
  */
 export function readLabelledAmounts(cells: Cell[]): LabelledAmount[] {
   const labelFirst = correctLabels(labelAmounts(cells));
-  const amountFirst = correctLabels(labelAmountsFromFollowingText(cells));
+  const uncorrectedAmountFirst = labelAmountsFromFollowingText(cells);
+  if (countLabels(uncorrectedAmountFirst) <= Math.max(1, countLabels(labelFirst)))
+    return labelFirst;
+
+  const amountFirst = correctLabels(uncorrectedAmountFirst);
   const getBestScore = (amounts: LabelledAmount[]): number =>
     getMaximum([...scoreTotalCandidates(cells, amounts).values()]);
-
-  const isAmountFirst =
-    countLabels(amountFirst) > countLabels(labelFirst) &&
-    getBestScore(amountFirst) > getBestScore(labelFirst);
-  return isAmountFirst ? amountFirst : labelFirst;
+  return getBestScore(amountFirst) > getBestScore(labelFirst) ? amountFirst : labelFirst;
 }

@@ -2,8 +2,16 @@ import { isTotalLabel } from './amount-labels';
 import type { Cell } from './cells';
 import type { LabelledAmount } from './labelled-amounts';
 
-const REFUND_TITLE =
-  /^\W*(?:(?:tax invoice|tax|customer|eftpos|sales?)\W+)?(?:refund|return|(?:credit|adjustment) note)(?:\W+(?:receipt|docket|tax invoice|adjustment note|no|number))?\W*(?:[a-z]{0,3}-?\d+)?$/i;
+// "Return" alone is also a kind of ticket.
+const REFUND_TERM = /refund|sales return|return (?:receipt|docket)|(?:credit|adjustment) note/
+  .source;
+const TITLE_WORD = /tax|invoice|customer|eftpos|receipt|docket|adjustment note|no|number/.source;
+const DOCUMENT_NUMBER = /[a-z]{0,3}-?\d+/.source;
+const REFUND_TITLE = new RegExp(
+  `^\\W*(?:(?:${TITLE_WORD})\\W+){0,2}(?:${REFUND_TERM})` +
+    `(?:\\W+(?:${TITLE_WORD}|${DOCUMENT_NUMBER})){0,3}\\W*$`,
+  'i',
+);
 
 /** Only text above the first amount or total counts, because footers state the refund policy. */
 function hasRefundTitle(cells: Cell[]): boolean {

@@ -2,7 +2,7 @@ import { isValidBusinessNumber } from '@/src/shared/lib/business-number';
 
 import { removeCustomerDetails } from './customer-details';
 
-const LABEL = /\bA\.? ?B\.? ?N(?![a-z])|\bbusiness (?:number|no)\b/i;
+const LABEL = /\bA\.? ?[B8]\.? ?N(?![a-z])|\bbusiness (?:number|no)\b/i;
 const CUSTOMER_LABEL = /\b(?:customer|client|your|buyer|recipient)(?:'s)? A\.?B\.?N/i;
 const ELEVEN_DIGITS = /(?<!\d)\d(?:[ .-]?\d){10}(?!\d)/g;
 const STANDARD_GROUPING = /^\W*\d\d \d{3} \d{3} \d{3}$/;

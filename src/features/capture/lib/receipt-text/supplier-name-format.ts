@@ -1,24 +1,27 @@
 const MAX_SUPPLIER_LENGTH = 200;
 
-const WORD = /[A-Za-zÀ-ÿ][A-Za-zÀ-ÿ']*/g;
-const LOWER_CASE_WORD = /^(?:AND|AT|BY|FOR|IN|OF|ON|THE|TO)$/;
-const ABBREVIATION = /^(?:LTD|MR|MRS|DR|ST|MT|SDN|BHD)$/;
-const KNOWN_INITIALISM =
-  /^(?:IGA|AGL|ANZ|NAB|ALDI|IKEA|NRMA|RAC[QTV]?|AAMI|ASIC|ATO|OTR|ACT|AU|SA|WA|EG|IT|ABC)$/;
+// The ranges cover Latin letters with accents, Vietnamese included.
+const WORD = /[\wÀ-ɏḀ-ỿ][\wÀ-ɏḀ-ỿ']*/g;
+const DECORATION = /^[^\wÀ-ɏḀ-ỿ]+|[^\wÀ-ɏḀ-ỿ)]{1,20}$/g;
+const CONSONANTS_ONLY = /^[\dB-DF-HJ-NP-TV-XZ]+(?:'S)?$/;
+const ABBREVIATION = /^(?:LTD|MRS?|DR|ST|MT|SDN|BHD|\d+(?:ST|ND|RD|TH))$/;
+const INITIALISM_WITH_VOWEL =
+  /^(?:IGA|AGL|ANZ|NAB|ALDI|NRMA|RAC[QTV]?|AAMI|ASIC|ATO|ACT|SA|WA|IT)$/;
+const MINOR_WORD = /^(?:AND|AT|BY|FOR|IN|OF|ON|THE|TO)$/;
 
 function formatWord(word: string, offset: number): string {
-  const isInitialism = !/[AEIOUYÀ-Ý]/.test(word) && !ABBREVIATION.test(word);
-  if (isInitialism || KNOWN_INITIALISM.test(word)) return word.replace(/'S$/, "'s");
-  if (offset > 0 && LOWER_CASE_WORD.test(word)) return word.toLowerCase();
+  const isInitialism =
+    INITIALISM_WITH_VOWEL.test(word) || (CONSONANTS_ONLY.test(word) && !ABBREVIATION.test(word));
+  if (isInitialism) return word.replace(/'S$/, "'s");
+  if (offset > 0 && MINOR_WORD.test(word)) return word.toLowerCase();
   // The second capital is that of "McKay" and "O'Brien".
   return word.toLowerCase().replace(/^.|(?<=^mc|^[odl]')./g, (letter) => letter.toUpperCase());
 }
 
 /** Trims decoration and converts capitals to title case. A mixed-case name keeps its spelling. */
 export function formatSupplierName(text: string): string {
-  const name = text.replace(/^[^\wÀ-ÿ]+|[^\wÀ-ÿ)]+$/g, '').slice(0, MAX_SUPPLIER_LENGTH);
-  const isMixedCase = /[A-Z][a-zß-ÿ]/.test(name.replace(/\bMc|\bPty|\bLtd/g, ''));
-  return (isMixedCase ? name : name.toUpperCase().replace(WORD, formatWord))
-    .slice(0, MAX_SUPPLIER_LENGTH)
-    .trimEnd();
+  const name = text.replace(DECORATION, '');
+  const isMixedCase = /[A-Z][a-zß-ÿ]/.test(name.replace(/\b(?:Mc|Pty|Ltd)/g, ''));
+  const formattedName = isMixedCase ? name : name.toUpperCase().replace(WORD, formatWord);
+  return formattedName.slice(0, MAX_SUPPLIER_LENGTH).replace(DECORATION, '');
 }

@@ -24,15 +24,26 @@ function hasSummary(cells: Cell[], amounts: LabelledAmount[]): boolean {
   );
 }
 
+function isFullyDiscounted(amounts: LabelledAmount[]): boolean {
+  const totals = amounts.filter(({ label }) => label === 'total' || label === 'totalWithGst');
+  const hasDiscount = amounts.some(({ label, isNegative }) => label === 'discount' && isNegative);
+  return hasDiscount && totals.length > 0 && totals.every(({ cents }) => cents === 0);
+}
+
 /** Returns the magnitude of the amount payable. A tie goes to the last labelled total. */
 export function findTotalCents(cells: Cell[], amounts: LabelledAmount[]): number | null {
   if (!hasSummary(cells, amounts)) return null;
+  if (isFullyDiscounted(amounts)) return 0;
 
   const scores = scoreTotalCandidates(cells, amounts);
   const bestScore = getMaximum([...scores.values()]);
   if (bestScore < MIN_TOTAL_SCORE) return null;
 
-  const bestAmounts = amounts.filter(({ cents }) => scores.get(cents) === bestScore);
-  const isTie = new Set(bestAmounts.map(({ cents }) => cents)).size > 1;
-  return bestAmounts.findLast(({ label }) => !isTie || isTotalLabel(label))?.cents ?? null;
+  const hasBestScore = (cents: number): boolean => scores.get(cents) === bestScore;
+  const bestValues = [...scores.keys()].filter(hasBestScore);
+  if (bestValues.length === 1) return bestValues[0] ?? null;
+  return (
+    amounts.findLast(({ label, cents }) => isTotalLabel(label) && hasBestScore(cents))?.cents ??
+    null
+  );
 }
