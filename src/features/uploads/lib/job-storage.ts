@@ -1,4 +1,5 @@
 import type { Limit } from 'p-limit';
+import * as z from 'zod/mini';
 
 import type { FileStorage } from '@/src/device/file-storage';
 import type { UserData } from '@/src/features/auth/lib/user-data';
@@ -8,6 +9,7 @@ import type { Clock } from './clock';
 import { FILE_EXTENSIONS } from './file-extensions';
 import { storedJobSchema, type JobStatus, type StoredJob, type UploadJobInput } from './upload-job';
 
+const MARKER_ID = 'initialized';
 const UNKNOWN_FIRM = { id: '', name: '' };
 
 export interface JobStorageDependencies {
@@ -21,7 +23,7 @@ export interface JobStorageDependencies {
 
 /** A record is written after its files and removed before them, so it never lacks a file. */
 export interface JobStorage {
-  /** Also deletes the files that belong to no record. */
+  /** Also deletes the files that an interrupted addJob or removeJob left without a record. */
   loadJobs: () => Promise<StoredJob[]>;
   /** Resolves to the existing job when one has the same document id. */
   addJob: (input: UploadJobInput, sequence: number) => Promise<StoredJob>;
@@ -39,23 +41,30 @@ export function createJobStorage(dependencies: JobStorageDependencies): JobStora
     schema: storedJobSchema,
   });
 
-  function getPathPrefix(jobId: string): string {
-    return `${directoryPath}/${jobId}_`;
+  // AsyncStorage replaces a damaged database with an empty one. This record shows that it has not.
+  const markerTable = createRecordTable(userData.storage, {
+    tableName: 'upload-markers',
+    formatVersion: 1,
+    schema: z.literal(true),
+  });
+
+  function getJobId(filePath: string): string {
+    return filePath.slice(directoryPath.length + 1, filePath.lastIndexOf('_'));
   }
 
   function buildJob({ sourceUris, ...input }: UploadJobInput, sequence: number): StoredJob {
     const { id, mimeType } = input.document;
     const filePaths = sourceUris.map((_uri, pageIndex) => {
       const sortableIndex = String(pageIndex).padStart(2, '0');
-      return `${getPathPrefix(id)}${sortableIndex}.${FILE_EXTENSIONS[mimeType]}`;
+      return `${directoryPath}/${id}_${sortableIndex}.${FILE_EXTENSIONS[mimeType]}`;
     });
     const queuedAt = clock.getCurrentTime().toISOString();
     return { ...input, userId, filePaths, sequence, queuedAt, attemptCount: 0, lastError: null };
   }
 
-  /** Describes the files of an unreadable record, so that the client can still save them. */
+  /** Describes the files of a lost or unreadable record, so that the client can still save them. */
   function buildUnreadableJob(id: string, allFilePaths: string[]): StoredJob {
-    const filePaths = allFilePaths.filter((path) => path.startsWith(getPathPrefix(id))).sort();
+    const filePaths = allFilePaths.filter((path) => getJobId(path) === id).sort();
     const mimeType = filePaths[0]?.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg';
     const document = { id, category: 'other', mimeType, pageCount: filePaths.length } as const;
     const input = { firm: UNKNOWN_FIRM, document, sourceUris: [], firstFileSha256: null };
@@ -67,17 +76,26 @@ export function createJobStorage(dependencies: JobStorageDependencies): JobStora
     await Promise.allSettled(filePaths.map((path) => fileStorage.deleteFile(path)));
   }
 
+  /** Resolves to the files that it retains, because their records may have been lost. */
+  async function deleteOrphanFiles(
+    recordIds: readonly string[],
+    filePaths: string[],
+  ): Promise<string[]> {
+    const orphanPaths = filePaths.filter((path) => !recordIds.includes(getJobId(path)));
+    const hasMarker = (await markerTable.listIds()).includes(MARKER_ID);
+    if (!hasMarker && orphanPaths.length > 0) return orphanPaths;
+    if (!hasMarker) await markerTable.writeRecord(MARKER_ID, true).catch(() => null);
+    await deleteFiles(orphanPaths);
+    return [];
+  }
+
   async function loadJobs(): Promise<StoredJob[]> {
-    const jobIds = await table.listIds();
+    const recordIds = await table.listIds();
     const filePaths = await fileStorage.listFiles(directoryPath);
-    const pathPrefixes = jobIds.map(getPathPrefix);
-    await deleteFiles(
-      filePaths.filter((path) => !pathPrefixes.some((prefix) => path.startsWith(prefix))),
-    );
-    const jobs = await Promise.all(
-      jobIds.map((id) => table.readRecord(id).catch(() => buildUnreadableJob(id, filePaths))),
-    );
-    return jobs.filter((job) => job !== null);
+    const retainedPaths = await deleteOrphanFiles(recordIds, filePaths);
+    const jobIds = [...new Set([...recordIds, ...retainedPaths.map(getJobId)])];
+    const jobs = await Promise.all(jobIds.map((id) => table.readRecord(id).catch(() => null)));
+    return jobIds.map((id, index) => jobs[index] ?? buildUnreadableJob(id, filePaths));
   }
 
   async function addJob(input: UploadJobInput, sequence: number): Promise<StoredJob> {

@@ -141,7 +141,8 @@ export function createUploadQueue(
     },
 
     retryJob: (jobId) => {
-      if (attemptsByJobId.has(jobId)) return;
+      // Without its record, a job has no firm to be sent to.
+      if (attemptsByJobId.has(jobId) || findJob(jobId)?.lastError === 'record_unreadable') return;
       cancelRetryTimer(jobId);
       saveStatus(jobId, { state: 'queued', attemptCount: 0, lastError: null });
       startReadyJobs();
