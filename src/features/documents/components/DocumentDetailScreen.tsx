@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useRouteDocument } from '@/src/features/documents/hooks/useRouteDocument';
 import type { DocumentEntry } from '@/src/features/documents/lib/document-entry';
@@ -13,6 +14,7 @@ import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { navigateBack } from '@/src/shared/lib/navigation';
 import { Button } from '@/src/shared/ui/Button';
+import { spacing } from '@/src/theme/tokens';
 
 import { DocumentFallback } from './DocumentFallback';
 import { DocumentFieldList } from './DocumentFieldList';
@@ -75,7 +77,7 @@ function DocumentActions({ entry }: { entry: DocumentEntry }): ReactNode {
     );
   }
   return (
-    <>
+    <View style={styles.actions}>
       {entry.job.state === 'failed' && (
         <Button label={t('common.retry')} icon="refresh" onPress={() => retryJob(documentId)} />
       )}
@@ -83,6 +85,10 @@ function DocumentActions({ entry }: { entry: DocumentEntry }): ReactNode {
         <ShareButton entry={entry} />
         <DiscardButton jobId={documentId} onDiscarded={navigateBack} />
       </Columns>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { gap: spacing.sm },
+});

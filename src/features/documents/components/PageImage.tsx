@@ -11,11 +11,13 @@ import { Spinner } from '@/src/shared/ui/Spinner';
 import { Text } from '@/src/shared/ui/Text';
 import { durationsMs, spacing } from '@/src/theme/tokens';
 
+const BACKDROP_BLUR_RADIUS = 40;
+
 interface PageImageProps {
   entry: DocumentEntry;
   pageIndex: number;
-  /** Decodes every pixel, so that small print stays sharp when zoomed. */
-  isFullResolution?: boolean;
+  /** A preview fills its margins with a blurred copy. A zoomable image decodes every pixel. */
+  variant: 'preview' | 'zoomable';
 }
 
 export function PageImage(props: PageImageProps): ReactNode {
@@ -37,10 +39,12 @@ export function PageImage(props: PageImageProps): ReactNode {
 function SourceImage({
   source,
   pageIndex,
-  isFullResolution = false,
+  entry,
+  variant,
 }: PageImageProps & { source: ImageSource }): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const hasBackdrop = variant === 'preview' && entry.document.mimeType !== 'application/pdf';
 
   useOnResume(() => {
     if (status === 'failed') setStatus('loading');
@@ -52,12 +56,21 @@ function SourceImage({
   return (
     <View style={styles.page}>
       {status === 'loading' && <Spinner />}
+      {status === 'loaded' && hasBackdrop && (
+        <Image
+          accessibilityLabel=""
+          source={source}
+          blurRadius={BACKDROP_BLUR_RADIUS}
+          transition={durationsMs.medium}
+          style={[styles.image, styles.backdrop]}
+        />
+      )}
       <Image
         accessible
         accessibilityLabel={t('documents.pages.label', { pageNumber: pageIndex + 1 })}
         source={source}
         contentFit="contain"
-        allowDownscaling={!isFullResolution}
+        allowDownscaling={variant === 'preview'}
         transition={durationsMs.medium}
         onLoad={() => setStatus('loaded')}
         onError={() => setStatus('failed')}
@@ -81,10 +94,12 @@ function Placeholder({ icon, children }: PropsWithChildren<{ icon: IconName }>):
 const styles = StyleSheet.create({
   page: {
     flex: 1,
+    overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.xl,
   },
   image: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  backdrop: { transform: [{ scale: 1.2 }] },
 });

@@ -50,7 +50,7 @@ export function PagePreview({ entry }: { entry: DocumentEntry }): ReactNode {
             onPress={() => openPage(pageIndex)}
             style={size}
           >
-            <PageImage entry={entry} pageIndex={pageIndex} />
+            <PageImage entry={entry} pageIndex={pageIndex} variant="preview" />
           </Touchable>
         )}
       />

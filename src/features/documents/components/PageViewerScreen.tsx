@@ -100,7 +100,7 @@ function PageViewer({ entry, initialPageIndex }: PageViewerProps): ReactNode {
         onPageChange={setVisiblePageIndex}
         renderPage={(pageIndex, size) => (
           <ZoomableView size={size} isZoomed={isZoomed} onZoomChange={setIsZoomed}>
-            <PageImage entry={entry} pageIndex={pageIndex} isFullResolution />
+            <PageImage entry={entry} pageIndex={pageIndex} variant="zoomable" />
           </ZoomableView>
         )}
       />

@@ -30,7 +30,7 @@ export function ShareButton({ entry }: { entry: DocumentEntry }): ReactNode {
   return (
     <>
       {entry.job ? (
-        <Button variant="text" {...buttonProps} />
+        <Button variant="secondary" {...buttonProps} />
       ) : (
         <IconButton icon="export-variant" {...buttonProps} />
       )}
