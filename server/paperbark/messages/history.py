@@ -4,7 +4,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Text, cast, select
+from sqlalchemy import Text, cast, func, select
 
 from paperbark.core.context import AppContext
 from paperbark.core.database import build_json_object
@@ -29,7 +29,8 @@ _ATTACHED_DOCUMENT = select(
         supplier=Document.supplier,
         file_name=Document.file_name,
         category=Document.category,
-        doc_date=Document.doc_date,
+        # asyncpg stores the first and last possible dates as infinity, for which this is NULL.
+        doc_date=func.to_char(Document.doc_date, "YYYY-MM-DD"),
         # A JSON number would be parsed as a float.
         total=cast(Document.total, Text),
         currency=Document.currency,

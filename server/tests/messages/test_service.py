@@ -70,6 +70,14 @@ async def test_attached_document_is_embedded(client):
     assert preview == {field: document[field] for field in preview}
 
 
+async def test_attached_document_with_the_last_possible_date_keeps_the_thread_readable(client):
+    document = await client.upload_document(docDate="9999-12-31")
+
+    await client.workspace.post("/messages", build_message_body(documentId=document["id"]))
+
+    assert await client.accountant.list_values("/messages", "documentId") == [document["id"]]
+
+
 async def test_another_clients_document_cannot_be_attached(client, other_client):
     body = build_message_body(documentId=(await other_client.upload_document())["id"])
 
