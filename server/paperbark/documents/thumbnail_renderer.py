@@ -16,6 +16,7 @@ from pypdfium2.raw import FPDF_ERR_PASSWORD
 IMAGE_THUMBNAIL_EDGE_PIXELS = 480
 # The app cannot draw a PDF, so this thumbnail is also the preview in its detail view.
 PDF_THUMBNAIL_EDGE_PIXELS = 1200
+MAX_MEMORY_BYTES = 1024**3
 PASSWORD_REQUIRED_EXIT_CODE = 3
 
 
@@ -41,7 +42,16 @@ def _encode_jpeg(image: Image.Image) -> bytes:
     return output.getvalue()
 
 
+def _limit_memory() -> None:
+    """A small PDF can expand to gigabytes. Only Linux enforces this limit."""
+    if sys.platform == "linux":
+        import resource
+
+        resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+
+
 def main() -> None:
+    _limit_memory()
     register_heif_opener()
     render_thumbnail = render_pdf_thumbnail if sys.argv[1] == "pdf" else render_image_thumbnail
     try:
