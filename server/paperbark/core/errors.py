@@ -1,5 +1,6 @@
 """Typed errors that services raise, and the body in which REST and Socket.IO report them."""
 
+import math
 from collections.abc import Iterable
 from enum import StrEnum, auto
 from typing import ClassVar, TypeVar
@@ -139,7 +140,7 @@ class RateLimitedError(ApiError):
     code = ErrorCode.RATE_LIMITED
 
     def __init__(self, retry_after_seconds: float) -> None:
-        self.retry_after_seconds = max(1, round(retry_after_seconds))
+        self.retry_after_seconds = max(1, math.ceil(retry_after_seconds))
         super().__init__(f"Rate limit exceeded; retry after {self.retry_after_seconds} seconds")
 
 
