@@ -4,6 +4,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from paperbark.core.context import AppContext
+from paperbark.core.database import select_fields
 from paperbark.core.dates import get_current_time
 from paperbark.core.errors import NotFoundError
 from paperbark.core.pagination import Page, fetch_page
@@ -24,7 +25,7 @@ from paperbark.retention.policy import calculate_retain_until
 _DOCUMENT_COUNT = select(func.count()).where(
     Document.request_id == DocumentRequest.id, Document.uploaded_at.is_not(None)
 )
-_SELECT_REQUESTS = select(
+_SELECT_REQUESTS = select_fields(
     DocumentRequest.id,
     Membership.firm_id,
     Membership.user_id,

@@ -49,9 +49,16 @@ class Document(Base):
             "(uploaded_at IS NOT NULL) = (cardinality(uploaded_page_indexes) = page_count)",
             name="uploaded_has_all_pages",
         ),
-        Index(None, "membership_id", "uploaded_at", "id"),
+        # The last column lets a list skip other periods without reading the table.
+        Index(None, "membership_id", "uploaded_at", "id", "effective_date"),
         Index(None, "membership_id", "category", "uploaded_at", "id"),
-        Index(None, "membership_id", "effective_date"),
+        # Covers the summary, which then reads only this index.
+        Index(
+            None,
+            "membership_id",
+            "effective_date",
+            postgresql_include=["uploaded_at", "category", "currency", "total", "gst_amount"],
+        ),
         Index(
             None, "request_id", "uploaded_at", "id", postgresql_where=text("request_id IS NOT NULL")
         ),

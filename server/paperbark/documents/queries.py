@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, case, select
 
+from paperbark.core.database import select_fields
 from paperbark.document_requests.models import DocumentRequest
 from paperbark.documents.models import Document
 from paperbark.documents.schemas import DocumentFilters, UploadState
@@ -13,7 +14,7 @@ _UPLOAD_STATE = case(
 )
 _REQUEST_TITLE = select(DocumentRequest.title).where(DocumentRequest.id == Document.request_id)
 
-SELECT_DOCUMENTS = select(
+SELECT_DOCUMENTS = select_fields(
     Document.id,
     Membership.firm_id,
     Membership.user_id,

@@ -7,7 +7,7 @@ from pydantic import TypeAdapter
 from sqlalchemy import Text, cast, func, select
 
 from paperbark.core.context import AppContext
-from paperbark.core.database import build_json_object
+from paperbark.core.database import build_json_object, select_fields
 from paperbark.core.pagination import decode_cursor, encode_cursor
 from paperbark.documents.models import Document
 from paperbark.memberships.models import Membership
@@ -39,7 +39,7 @@ _ATTACHED_DOCUMENT = select(
     )
 ).where(Document.id == Message.document_id)
 
-SELECT_MESSAGES = select(
+SELECT_MESSAGES = select_fields(
     Message.id,
     Membership.firm_id,
     Membership.user_id,

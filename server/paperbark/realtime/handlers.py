@@ -2,7 +2,6 @@
 
 import logging
 from typing import Any
-from uuid import UUID
 
 from pydantic import ValidationError
 from socketio import exceptions as socket_exceptions
@@ -55,15 +54,14 @@ def register_socket_handlers(context: AppContext) -> None:
         context.socket_rate_limiter.record_call(claims.user_id)
         return claims
 
-    async def authorize_firm(claims: SessionClaims, firm_id: UUID) -> UUID:
-        return await require_active_membership(context.database, claims, firm_id)
-
     async def handle_join(socket_id: str, data: object = None, *_: object) -> dict[str, Any]:
         acknowledgement = JoinAcknowledgement()
         try:
             claims = await identify_sender(socket_id)
             payload = parse_input(JoinPayload, data)
-            membership_id = await authorize_firm(claims, payload.firm_id)
+            membership_id = await require_active_membership(
+                context.database, claims, payload.firm_id
+            )
             await server.enter_room(socket_id, get_room_name(claims.session_id, membership_id))
         except Exception as error:
             acknowledgement.error = _create_error_response(error)
@@ -76,7 +74,9 @@ def register_socket_handlers(context: AppContext) -> None:
         try:
             claims = await identify_sender(socket_id)
             payload = parse_input(MessageSendPayload, data)
-            membership_id = await authorize_firm(claims, payload.firm_id)
+            membership_id = await require_active_membership(
+                context.database, claims, payload.firm_id
+            )
             acknowledgement.message = await send_message(
                 context, membership_id, SenderRole.CLIENT, payload
             )

@@ -154,6 +154,7 @@ def upgrade() -> None:
         op.f("ix_documents_membership_id_effective_date"),
         "documents",
         ["membership_id", "effective_date"],
+        postgresql_include=["uploaded_at", "category", "currency", "total", "gst_amount"],
     )
     op.create_index(
         op.f("ix_documents_membership_id_search_text"),
@@ -163,9 +164,9 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
-        op.f("ix_documents_membership_id_uploaded_at_id"),
+        op.f("ix_documents_membership_id_uploaded_at_id_effective_date"),
         "documents",
-        ["membership_id", "uploaded_at", "id"],
+        ["membership_id", "uploaded_at", "id", "effective_date"],
     )
     op.create_index(
         op.f("ix_documents_request_id_uploaded_at_id"),
