@@ -8,10 +8,9 @@ from dev.app import create_dev_services, create_dev_settings
 from dev.emails import InMemoryEmailSender
 from dev.storage import FileSystemObjectStorage
 from paperbark.app import create_app
-from paperbark.core.models import Base
 from paperbark.migrations.runner import upgrade_database
 from tests.support.accounts import AccountFactory
-from tests.support.database import create_temporary_database
+from tests.support.database import create_temporary_database, delete_all_rows
 from tests.support.server import serve_app
 from tests.support.sockets import SocketClient
 
@@ -70,9 +69,7 @@ async def start_api(settings, storage, email_sender):
 async def database(app, storage):
     """The application's database, emptied along with its storage. Tests really commit."""
     database = app.state.context.database
-    async with database.begin() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            await session.execute(table.delete())
+    await delete_all_rows(database)
     shutil.rmtree(storage.root_directory / "documents", ignore_errors=True)
     return database
 
