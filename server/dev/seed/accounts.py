@@ -19,7 +19,6 @@ CLIENT_EMAIL = "client@example.com"
 CLIENT_NAME = "Sam Taylor"
 INVITED_EMAIL = "invited@example.com"
 INVITED_NAME = "Priya Nair"
-# The example number in the Australian Business Register's description of the checksum.
 SAMPLE_BUSINESS_NUMBER = "51 824 753 556"
 
 

@@ -80,7 +80,7 @@ async def remove_membership(context: AppContext, membership_id: UUID) -> None:
 
 async def set_retention_hold(
     context: AppContext, membership_id: UUID, hold_until: date | None
-) -> ClientDetailResponse:
+) -> ClientResponse:
     await context.database.execute(
         update(Membership)
         .where(Membership.id == membership_id)

@@ -6,8 +6,8 @@ expiry, removal and deletion therefore end delivery on every process, even while
 
 import asyncio
 import logging
-from collections.abc import AsyncIterator, Iterable
-from contextlib import asynccontextmanager
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
 from sqlalchemy import Select, func, select
@@ -22,7 +22,7 @@ from paperbark.users.models import User
 
 logger = logging.getLogger(__name__)
 
-EMIT_TIMEOUT_SECONDS = 3
+EMIT_TIMEOUT_SECONDS = 2
 
 _SELECT_ACTIVE_SESSION_IDS = select(UserSession.id).where(UserSession.expires_at > func.now())
 
@@ -53,9 +53,10 @@ async def publish_to_membership(
 
 async def disconnect_sockets(context: AppContext, socket_ids: Iterable[str | None]) -> None:
     """Close the sockets of deleted sessions, which prompts each app to check its session."""
-    async with _tolerate_delivery_failure():
+    with _tolerate_delivery_failure():
         for socket_id in filter(None, socket_ids):
-            await context.socket_server.disconnect(socket_id)
+            async with asyncio.timeout(EMIT_TIMEOUT_SECONDS):
+                await context.socket_server.disconnect(socket_id)
 
 
 async def _emit_event(
@@ -65,19 +66,19 @@ async def _emit_event(
     event: ServerEvent,
     payload: ApiModel,
 ) -> None:
-    async with _tolerate_delivery_failure():
+    with _tolerate_delivery_failure():
         session_ids = (await context.database.execute(recipients)).scalars()
         rooms = [get_room_name(session_id, membership_id) for session_id in session_ids]
         # python-socketio treats an empty list as a broadcast to every socket.
         if rooms:
-            await context.socket_server.emit(event, payload.model_dump(mode="json"), to=rooms)
+            async with asyncio.timeout(EMIT_TIMEOUT_SECONDS):
+                await context.socket_server.emit(event, payload.model_dump(mode="json"), to=rooms)
 
 
-@asynccontextmanager
-async def _tolerate_delivery_failure() -> AsyncIterator[None]:
+@contextmanager
+def _tolerate_delivery_failure() -> Iterator[None]:
     """The write is committed, so its caller must not see a failure. The app refetches."""
     try:
-        async with asyncio.timeout(EMIT_TIMEOUT_SECONDS):
-            yield
+        yield
     except (TimeoutError, ServiceUnavailableError):
         logger.warning("Socket delivery failed", exc_info=True)
