@@ -1,4 +1,3 @@
-import asyncio
 import io
 from collections.abc import Mapping
 from datetime import timedelta
@@ -23,7 +22,7 @@ async def seed_document(
     context: AppContext, membership_id: UUID, purchase: Purchase, request_ids: Mapping[str, UUID]
 ) -> UUID:
     """Upload the purchase through the real services, then backdate it."""
-    files = await asyncio.to_thread(render_files, purchase)
+    files = render_files(purchase)
     body = DocumentCreate(
         id=uuid4(),
         category=purchase.category,

@@ -44,7 +44,7 @@ class Paper:
 
     def _draw_text(self, x: int, anchor: str, text: str, size: int, is_bold: bool) -> None:
         font = ImageFont.load_default(size)
-        stroke_width = size / 40 if is_bold else 0.2
+        stroke_width = size / 40 if is_bold else 0
         self.draw.text((x, self.y), text, self.ink_color, font, anchor, stroke_width=stroke_width)
 
 

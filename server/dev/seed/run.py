@@ -1,4 +1,3 @@
-import asyncio
 from collections.abc import Mapping
 from uuid import UUID
 
@@ -36,8 +35,7 @@ async def _seed_harbour_workspace(context: AppContext, membership_id: UUID) -> N
 async def _seed_documents(
     context: AppContext, membership_id: UUID, firm_key: str, request_ids: Mapping[str, UUID]
 ) -> list[UUID]:
-    uploads = [
-        seed_document(context, membership_id, purchase, request_ids)
+    return [
+        await seed_document(context, membership_id, purchase, request_ids)
         for purchase in load_purchases(firm_key)
     ]
-    return await asyncio.gather(*uploads)
