@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
 import { durationsMs } from '@/src/theme/tokens';
@@ -10,6 +10,8 @@ import { SheetPanel, type SheetProps } from './SheetPanel';
 /** A bottom sheet. It is not a native modal, so a picker can open while it closes. */
 export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose } = props;
+  // The portal host renders all sheets as one array, and gives them no keys.
+  const panelKey = useId();
   const setOpenSheetCount = useSetOpenSheetCount();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
@@ -39,7 +41,7 @@ export function Sheet(props: SheetProps): ReactNode {
   if (!isMounted) return null;
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <SheetPanel key={panelKey} {...props} />
     </Portal>
   );
 }
