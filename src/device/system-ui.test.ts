@@ -1,6 +1,7 @@
 import * as ScreenCapture from 'expo-screen-capture';
 import { Appearance, Platform } from 'react-native';
 
+import { trackSystemScreen } from './system-screens';
 import { nativeSystemUi } from './system-ui';
 
 jest.mock('expo-screen-capture');
@@ -34,4 +35,12 @@ it.each([
   nativeSystemUi.setColorScheme(scheme);
 
   expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
+});
+
+it('reports a picker as outside the app only on Android', async () => {
+  const isOpen = await trackSystemScreen(() =>
+    Promise.resolve(nativeSystemUi.isSystemScreenOpen()),
+  );
+
+  expect(isOpen).toBe(Platform.OS === 'android');
 });

@@ -8,7 +8,7 @@ export interface SystemUi {
   /** Sets the scheme of native views such as the keyboard and date picker. */
   setColorScheme: (scheme: 'system' | 'light' | 'dark') => void;
   setAppSwitcherProtection: (isEnabled: boolean) => Promise<void>;
-  /** Whether the app is waiting for a camera, picker, share sheet or prompt that it opened. */
+  /** Whether a camera, picker, share sheet or prompt that the app opened is running outside it. */
   isSystemScreenOpen: () => boolean;
 }
 
@@ -33,5 +33,6 @@ export const nativeSystemUi: SystemUi = {
       : ScreenCapture.allowScreenCaptureAsync();
   },
 
-  isSystemScreenOpen,
+  // iOS presents them inside the app, which goes to the background only when the user leaves.
+  isSystemScreenOpen: () => Platform.OS === 'android' && isSystemScreenOpen(),
 };
