@@ -32,7 +32,7 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactNode {
       }
     >
       <OfflineBanner />
-      <View style={styles.fields}>
+      <View style={[styles.fields, isSaving && styles.savingFields]}>
         <ProfileField
           control={control}
           name="fullName"
@@ -82,5 +82,7 @@ export function ProfileForm({ profile }: { profile: Profile }): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.lg },
+  // The response replaces the values, and would discard text typed in the meantime.
+  savingFields: { pointerEvents: 'none' },
   footer: { gap: spacing.md },
 });

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { showToast } from '@/src/shared/feedback/toast';
+import { createDocument } from '@/test/fixtures';
+import { storeUploadJob } from '@/test/stored-upload-job';
 import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
 
 let app: TestApp;
@@ -86,6 +88,18 @@ describe('with the lock enabled and its prompts cancelled', () => {
     await pressControl('Unlock');
 
     expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Sam Lee');
+  });
+
+  it('uploads a queued document while locked', async () => {
+    app.server.setHandler('post', '/firms/{firmId}/documents', () => createDocument());
+    app.server.isReachable = false;
+    await storeUploadJob(app.services);
+    await advanceTime(0);
+    app.server.isReachable = true;
+
+    await app.restart();
+
+    expect(app.server.getRequests('post', '/firms/{firmId}/documents')).toHaveLength(1);
   });
 
   it('allows sign-out without unlocking', async () => {

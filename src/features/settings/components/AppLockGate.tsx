@@ -8,6 +8,7 @@ import { AppLockContext } from '@/src/features/settings/hooks/useAppLock';
 import { createAppLockStore } from '@/src/features/settings/stores/app-lock-store';
 import { suppressToasts } from '@/src/shared/feedback/toast';
 import { useAppStateChange } from '@/src/shared/hooks/useAppStateChange';
+import { IsAppLockedContext } from '@/src/shared/hooks/useIsAppLocked';
 
 import { LockScreen } from './LockScreen';
 
@@ -45,7 +46,7 @@ export function AppLockGate({ children }: PropsWithChildren): ReactNode {
         collapsable={false}
         style={[styles.content, isContentHidden && styles.hiddenContent]}
       >
-        {children}
+        <IsAppLockedContext value={isContentHidden}>{children}</IsAppLockedContext>
       </View>
       {status === 'locked' && <LockScreen />}
     </AppLockContext>

@@ -44,7 +44,7 @@ it('requires the word again after the sheet was closed', async () => {
 it('exports the documents of a firm that is not the current one', async () => {
   const downloadToCache = jest.spyOn(app.services.fileStorage, 'downloadToCache');
 
-  await pressControl(/Documents sent to Ridgeline Tax/);
+  await pressControl(/Ridgeline Tax/);
 
   expect(downloadToCache.mock.lastCall?.[0].url).toContain('/firm-ridgeline/documents/export');
 });

@@ -28,8 +28,8 @@ function FirmExportRow({ workspace }: { workspace: Workspace }): ReactNode {
 
   return (
     <ListRow
-      title={t('settings.deletion.export')}
-      description={t('settings.deletion.exportDescription', { firmName: workspace.name })}
+      title={workspace.name}
+      description={t('settings.deletion.export')}
       trailing={
         documentExport.isPending ? <Spinner /> : <Icon name="tray-arrow-down" color="primary" />
       }

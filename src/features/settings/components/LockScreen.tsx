@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
-import { CornerCircle } from '@/src/features/auth/components/CornerCircle';
 import { useAppLock } from '@/src/features/settings/hooks/useAppLock';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { SheetHost } from '@/src/shared/feedback/SheetHost';
@@ -45,7 +44,7 @@ export function LockScreen(): ReactNode {
       style={StyleSheet.absoluteFill}
     >
       <SheetHost>
-        <Screen decoration={<CornerCircle />}>
+        <Screen>
           <EmptyState
             icon="lock-outline"
             title={t('settings.appLock.lockedTitle')}

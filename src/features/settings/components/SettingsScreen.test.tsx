@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { darkColors } from '@/src/theme/colors';
 import { createPage } from '@/test/fixtures';
 import { setProfileRoutes } from '@/test/profile-routes';
+import { storeUploadJob } from '@/test/stored-upload-job';
 import { pressControl, TestApp } from '@/test/test-app';
 
 let app: TestApp;
@@ -109,5 +110,39 @@ describe('notification switch', () => {
     await app.setAppState('active');
 
     expect(screen.getByText(/Your phone is blocking reminders/)).toBeOnTheScreen();
+  });
+});
+
+it('signs out without a network', async () => {
+  await app.launchSignedIn('/settings');
+  await app.setOnline(false);
+  await pressControl('Sign out');
+
+  await pressControl('Sign out');
+
+  expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+});
+
+describe('with one queued document and one draft', () => {
+  beforeEach(async () => {
+    const { filePicker, imageEditor } = app.services;
+    app.server.setHandler('post', '/firms/{firmId}/documents', () => new Promise(() => undefined));
+    await storeUploadJob(app.services);
+    await app.launchSignedIn();
+    filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
+    await pressControl('Capture');
+    await pressControl(/^Camera/);
+    await pressControl('Close');
+    await pressControl('Keep for later');
+    await pressControl('Settings');
+  });
+
+  it.each([
+    ['Sign out', "2 documents haven't been sent"],
+    ['Delete account', '2 unsent documents are discarded'],
+  ])('%s warns that %s', async (rowName, expectedText) => {
+    await pressControl(rowName);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });
