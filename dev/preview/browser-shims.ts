@@ -2,8 +2,17 @@ import { BackHandler, TextInput } from 'react-native';
 
 import { emulateFontScale } from './font-scale';
 
-// BottomSheetTextInput calls this on blur, and react-native-web does not define it.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+// BottomSheetTextInput calls these two functions, which react-native-web does not define.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+});
+for (const { prototype } of [HTMLInputElement, HTMLTextAreaElement]) {
+  Object.assign(prototype, {
+    getScrollableNode() {
+      return this;
+    },
+  });
+}
 
 // react-native-web reads the window size here. The app's window is the phone-sized body.
 Object.defineProperties(window.visualViewport, {
