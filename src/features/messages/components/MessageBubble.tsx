@@ -6,7 +6,10 @@ import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspac
 import { Text } from '@/src/shared/ui/Text';
 import type { ColorName } from '@/src/theme/colors';
 import { makeStyles } from '@/src/theme/make-styles';
-import { radii, spacing } from '@/src/theme/tokens';
+import { radii, sizes, spacing } from '@/src/theme/tokens';
+
+/** The space that stays free beside the widest bubble. It fits one icon button. */
+export const BUBBLE_INSET = sizes.touchTarget + spacing.sm;
 
 const TAIL_RADIUS = 6;
 
@@ -69,10 +72,10 @@ export function MessageBubble({
 }
 
 const useStyles = makeStyles((colors) => ({
-  ownMessage: { alignItems: 'flex-end', paddingLeft: spacing.xxxl + spacing.lg },
-  otherMessage: { alignItems: 'flex-start', paddingRight: spacing.xxxl + spacing.lg },
+  ownMessage: { alignItems: 'flex-end' },
+  otherMessage: { alignItems: 'flex-start' },
   bubble: { maxWidth: '100%', gap: 2, padding: 5, borderWidth: 1, borderRadius: radii.card },
-  bubbleWithAttachment: { minWidth: '85%' },
+  bubbleWithAttachment: { width: 260 },
   ownBubble: {
     borderBottomRightRadius: TAIL_RADIUS,
     borderColor: colors.surfaceBrand,

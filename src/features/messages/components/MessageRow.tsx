@@ -6,6 +6,7 @@ import { useDateFormatter } from '@/src/shared/hooks/useDateFormatter';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme/tokens';
 
+import { BUBBLE_INSET } from './MessageBubble';
 import { SentMessageView } from './SentMessageView';
 import { UnsentMessageView } from './UnsentMessageView';
 
@@ -14,7 +15,9 @@ export function MessageRow({ message, separatorTime, isLastInGroup }: ThreadRow)
     <View style={styles.row}>
       {separatorTime !== null && <DaySeparator time={separatorTime} />}
       {'sequence' in message ? (
-        <SentMessageView message={message} isCaptionVisible={isLastInGroup} />
+        <View style={styles[message.senderRole]}>
+          <SentMessageView message={message} isCaptionVisible={isLastInGroup} />
+        </View>
       ) : (
         <UnsentMessageView message={message} />
       )}
@@ -34,5 +37,7 @@ function DaySeparator({ time }: { time: string }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.xs },
+  client: { paddingLeft: BUBBLE_INSET },
+  accountant: { paddingRight: BUBBLE_INSET },
   separator: { paddingTop: spacing.sm, paddingBottom: spacing.md },
 });

@@ -1,13 +1,13 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useMessageStores } from '@/src/features/messages/hooks/useMessageStores';
 import { useVisibleThreadSync } from '@/src/features/messages/hooks/useVisibleThreadSync';
 import { buildThreadRows, type ThreadRow } from '@/src/features/messages/lib/thread-rows';
-import { ConnectionBanner } from '@/src/shared/feedback/ConnectionBanner';
+import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
 import { spacing } from '@/src/theme/tokens';
 
 import { Composer } from './Composer';
@@ -19,23 +19,24 @@ export function MessagesScreen(): ReactNode {
   const { thread, outbox } = useMessageStores();
   const { messages, syncError, syncMessages } = useStore(thread);
   const { unsentMessages } = useStore(outbox);
+  const isOffline = useIsOffline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const rows = buildThreadRows(messages, unsentMessages);
 
   useVisibleThreadSync();
 
   function scrollToLatest(): void {
-    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+    // On Android, inserting a row cancels an animated scroll.
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
     <View style={styles.screen}>
       {/* Above the keyboard, a small phone has room only for the latest message. */}
-      {!isKeyboardVisible && (
+      {syncError !== null && !isOffline && !isKeyboardVisible && (
         <View style={styles.banner}>
-          <ConnectionBanner error={syncError} onRetry={() => void syncMessages()} />
+          <RetryBanner error={syncError} onRetry={() => void syncMessages()} />
         </View>
       )}
       {rows.length > 0 ? (
@@ -51,5 +52,5 @@ export function MessagesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  banner: { paddingHorizontal: spacing.gutter },
+  banner: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

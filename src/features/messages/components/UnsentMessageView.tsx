@@ -10,8 +10,9 @@ import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
 import { playHaptic } from '@/src/shared/lib/haptics';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Touchable } from '@/src/shared/ui/Touchable';
+import { spacing } from '@/src/theme/tokens';
 
-import { MessageBubble } from './MessageBubble';
+import { BUBBLE_INSET, MessageBubble } from './MessageBubble';
 import { UnsentAttachmentCard } from './UnsentAttachmentCard';
 
 export function UnsentMessageView({ message }: { message: UnsentMessage }): ReactNode {
@@ -31,11 +32,20 @@ export function UnsentMessageView({ message }: { message: UnsentMessage }): Reac
   // A socket stays open for a while after the network goes, so the send is still waiting.
   if (status === 'sending' && !isOffline) {
     const caption = t('messages.status.sending');
-    return <MessageBubble body={body} isOwn attachment={attachment} caption={caption} />;
+    return (
+      <View style={styles.pendingMessage}>
+        <MessageBubble body={body} isOwn attachment={attachment} caption={caption} />
+      </View>
+    );
   }
   return (
-    <View>
-      <Touchable onPress={handleRetry}>
+    <View style={styles.failedMessage}>
+      <IconButton
+        icon="trash-can-outline"
+        label={t('messages.discard.action')}
+        onPress={() => setIsConfirmingDiscard(true)}
+      />
+      <Touchable onPress={handleRetry} style={styles.retryTarget}>
         <MessageBubble
           body={body}
           isOwn
@@ -45,13 +55,6 @@ export function UnsentMessageView({ message }: { message: UnsentMessage }): Reac
           captionColor="danger"
         />
       </Touchable>
-      <View style={styles.discardButton}>
-        <IconButton
-          icon="trash-can-outline"
-          label={t('messages.discard.action')}
-          onPress={() => setIsConfirmingDiscard(true)}
-        />
-      </View>
       <ConfirmationSheet
         isOpen={isConfirmingDiscard}
         title={t('messages.discard.title')}
@@ -66,5 +69,7 @@ export function UnsentMessageView({ message }: { message: UnsentMessage }): Reac
 }
 
 const styles = StyleSheet.create({
-  discardButton: { position: 'absolute', top: 0, left: 0 },
+  pendingMessage: { paddingLeft: BUBBLE_INSET },
+  failedMessage: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
+  retryTarget: { flexShrink: 1 },
 });

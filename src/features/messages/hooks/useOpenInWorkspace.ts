@@ -1,6 +1,7 @@
 import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
+import { useSession } from '@/src/features/auth/hooks/useSession';
 import {
   useOptionalCurrentWorkspace,
   useWorkspaceStores,
@@ -17,8 +18,9 @@ export interface WorkspaceDestination {
 export function useOpenInWorkspace(): (destination: WorkspaceDestination) => void {
   const { workspaceList, selectWorkspace } = useWorkspaceStores();
   const currentFirmId = useOptionalCurrentWorkspace()?.id;
-  // The start screen's redirect would replace any screen that opened before it.
-  const isStarting = usePathname() === '/';
+  const { isRestored } = useSession();
+  // At launch, the start screen's redirect would replace any screen that opened before it.
+  const isStarting = usePathname() === '/' && isRestored;
   const [destination, setDestination] = useState<WorkspaceDestination | null>(null);
   const openedDestination = useRef(destination);
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useRequestBadge } from '@/src/features/requests/hooks/useRequestBadge';
+import { useUnsentRequestDocumentCount } from '@/src/features/requests/hooks/useUnsentRequestDocumentCount';
 import { isOverdue, type DocumentRequest } from '@/src/features/requests/lib/document-request';
-import { useUploadJobs } from '@/src/features/uploads/hooks/useUploads';
 import { useToday } from '@/src/shared/hooks/useToday';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Card } from '@/src/shared/ui/Card';
@@ -17,7 +17,7 @@ export function RequestCard({ request }: { request: DocumentRequest }): ReactNod
   const { t } = useTranslation();
   const badge = useRequestBadge(request);
   const isRequestOverdue = isOverdue(request, useToday());
-  const unsentCount = useUploadJobs().filter((job) => job.document.requestId === request.id).length;
+  const unsentCount = useUnsentRequestDocumentCount(request.id);
 
   return (
     <Card

@@ -6,6 +6,7 @@ import { useRequestBadge } from '@/src/features/requests/hooks/useRequestBadge';
 import type { DocumentRequest } from '@/src/features/requests/lib/document-request';
 import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { Banner } from '@/src/shared/feedback/Banner';
+import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
 import { useDateFormatter } from '@/src/shared/hooks/useDateFormatter';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Card } from '@/src/shared/ui/Card';
@@ -21,6 +22,7 @@ export function RequestDescription({ request }: { request: DocumentRequest }): R
 
   return (
     <View style={styles.description}>
+      <OfflineBanner />
       <Badge {...badge} />
       <View style={styles.text}>
         <Text role="heading" variant="title">

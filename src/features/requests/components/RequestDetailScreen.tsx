@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RequestDocumentList } from '@/src/features/documents/components/RequestDocumentList';
 import { useRequests } from '@/src/features/requests/hooks/useRequests';
+import { useUnsentRequestDocumentCount } from '@/src/features/requests/hooks/useUnsentRequestDocumentCount';
 import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
@@ -24,6 +25,7 @@ export function RequestDetailScreen({ onAddDocument }: RequestDetailScreenProps)
   const { requestId } = useLocalSearchParams<{ requestId: string }>();
   const { items, refreshItems } = useRequests(useCurrentWorkspace().id);
   const request = items.find(({ id }) => id === requestId);
+  const unsentCount = useUnsentRequestDocumentCount(requestId);
   const header = <ScreenHeader title={t('requests.detail.title')} />;
 
   if (!request) {
@@ -33,10 +35,13 @@ export function RequestDetailScreen({ onAddDocument }: RequestDetailScreenProps)
       </Screen>
     );
   }
+
+  const description = <RequestDescription request={request} />;
+  const hasDocumentList = request.status !== 'cancelled' || request.documentCount + unsentCount > 0;
   return (
     <Screen
       header={header}
-      isScrollable={false}
+      isScrollable={!hasDocumentList}
       footer={
         <RequestActions
           request={request}
@@ -44,11 +49,11 @@ export function RequestDetailScreen({ onAddDocument }: RequestDetailScreenProps)
         />
       }
     >
-      <RequestDocumentList
-        requestId={request.id}
-        header={<RequestDescription request={request} />}
-        onRefresh={refreshItems}
-      />
+      {hasDocumentList ? (
+        <RequestDocumentList requestId={request.id} header={description} onRefresh={refreshItems} />
+      ) : (
+        description
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useApi } from '@/src/api/api-context';
 import { useSocketEvent } from '@/src/api/socket-context';
 import { RequestListsContext, useRequests } from '@/src/features/requests/hooks/useRequests';
 import { createRequestList } from '@/src/features/requests/stores/request-list';
+import { useOnDocumentUploaded } from '@/src/features/uploads/hooks/useUploads';
 import { useOnRoomJoined } from '@/src/features/workspaces/hooks/useOnRoomJoined';
 import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { useOnResume } from '@/src/shared/hooks/useOnResume';
@@ -36,6 +37,10 @@ function RequestListSync({ firmId }: { firmId: string }): ReactNode {
   useOnResume(() => void refreshItems());
   useOnRoomJoined(handleFirmChange);
   useSocketEvent('request:changed', (event) => handleFirmChange(event.firmId));
+  // Uploads also work while the socket is down, and then no event reports the fulfilment.
+  useOnDocumentUploaded((document) => {
+    if (document.requestId) handleFirmChange(document.firmId);
+  });
 
   return null;
 }

@@ -1,14 +1,15 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useRequests } from '@/src/features/requests/hooks/useRequests';
 import { buildRequestRows, type RequestRow } from '@/src/features/requests/lib/request-overview';
 import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
-import { ConnectionBanner } from '@/src/shared/feedback/ConnectionBanner';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
 import { PullToRefresh } from '@/src/shared/feedback/PullToRefresh';
+import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
 import { useToday } from '@/src/shared/hooks/useToday';
 import { SectionHeading } from '@/src/shared/ui/SectionHeading';
 import { spacing } from '@/src/theme/tokens';
@@ -26,6 +27,7 @@ interface RequestsScreenProps {
 export function RequestsScreen({ notices, onCapture }: RequestsScreenProps): ReactNode {
   const { t } = useTranslation();
   const { items, isLoaded, refreshError, refreshItems } = useRequests(useCurrentWorkspace().id);
+  const isOffline = useIsOffline();
   const [isFulfilledExpanded, setIsFulfilledExpanded] = useState(false);
   const rows = buildRequestRows(items, useToday(), isFulfilledExpanded);
 
@@ -63,6 +65,28 @@ export function RequestsScreen({ notices, onCapture }: RequestsScreenProps): Rea
     }
   }
 
+  const refreshControl = <PullToRefresh onRefresh={refreshItems} />;
+  const header = (
+    <View style={styles.header}>
+      {refreshError !== null && !isOffline && (
+        <RetryBanner error={refreshError} onRetry={() => void refreshItems()} />
+      )}
+      {notices}
+      {renderOverview()}
+    </View>
+  );
+
+  // A FlashList header cannot grow, which an empty state needs to centre itself.
+  if (rows.length === 0) {
+    return (
+      <ScrollView
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, styles.emptyContent]}
+      >
+        {header}
+      </ScrollView>
+    );
+  }
   return (
     <FlashList
       data={rows}
@@ -71,21 +95,16 @@ export function RequestsScreen({ notices, onCapture }: RequestsScreenProps): Rea
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       // A new overdue request must push the list down, not appear above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={<PullToRefresh onRefresh={refreshItems} />}
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <ConnectionBanner error={refreshError} onRetry={() => void refreshItems()} />
-          {notices}
-          {renderOverview()}
-        </View>
-      }
+      ListHeaderComponent={header}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-  header: { gap: spacing.md, paddingTop: spacing.sm },
+  emptyContent: { flexGrow: 1 },
+  header: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.sm },
   row: { paddingTop: spacing.md },
 });
