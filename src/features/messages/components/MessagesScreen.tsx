@@ -1,26 +1,21 @@
 import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { useMessageStores } from '@/src/features/messages/hooks/useMessageStores';
 import { useVisibleThreadSync } from '@/src/features/messages/hooks/useVisibleThreadSync';
 import { buildThreadRows, type ThreadRow } from '@/src/features/messages/lib/thread-rows';
-import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
-import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
-import { spacing } from '@/src/theme/tokens';
 
 import { Composer } from './Composer';
 import { KeyboardSpacer } from './KeyboardSpacer';
 import { MessageList } from './MessageList';
+import { ThreadBanner } from './ThreadBanner';
 import { ThreadPlaceholder } from './ThreadPlaceholder';
 
 export function MessagesScreen(): ReactNode {
   const { thread, outbox } = useMessageStores();
-  const { messages, syncError, syncMessages } = useStore(thread);
+  const messages = useStore(thread, (state) => state.messages);
   const { unsentMessages } = useStore(outbox);
-  const isOffline = useIsOffline();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const listRef = useRef<FlatList<ThreadRow>>(null);
   const rows = buildThreadRows(messages, unsentMessages);
 
@@ -33,12 +28,7 @@ export function MessagesScreen(): ReactNode {
 
   return (
     <View style={styles.screen}>
-      {/* Above the keyboard, a small phone has room only for the latest message. */}
-      {syncError !== null && !isOffline && !isKeyboardVisible && (
-        <View style={styles.banner}>
-          <RetryBanner error={syncError} onRetry={() => void syncMessages()} />
-        </View>
-      )}
+      <ThreadBanner />
       {rows.length > 0 ? (
         <MessageList ref={listRef} rows={rows} onScrollToLatest={scrollToLatest} />
       ) : (
@@ -52,5 +42,4 @@ export function MessagesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  banner: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

@@ -33,6 +33,9 @@ export function useComposerParams(onApplied: () => void): void {
   });
 
   useEffect(() => {
-    if (hasParams && isRestored) applyParams();
+    if (!hasParams || !isRestored) return;
+    // The navigator can commit the parameters after this effect, which would undo their removal.
+    const timer = setTimeout(applyParams, 0);
+    return () => clearTimeout(timer);
   }, [hasParams, isRestored]);
 }

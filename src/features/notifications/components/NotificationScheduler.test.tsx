@@ -11,7 +11,6 @@ import {
   RIDGELINE_FIRM,
   TEST_USER,
 } from '@/test/fixtures';
-import { storeUploadJob } from '@/test/stored-upload-job';
 import { pressControl, runAndFlush, TestApp } from '@/test/test-app';
 
 const FUEL_REQUEST = createDocumentRequest({ dueDate: '2027-01-10' });
@@ -64,10 +63,17 @@ async function launchWithPermission() {
   await app.launchSignedIn();
 }
 
-async function restartOfflineWithUnsentDocument() {
+async function takePhoto() {
+  const { filePicker, imageEditor } = app.services;
+  filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
+  await pressControl('Capture');
+  await pressControl(/^Camera/);
+}
+
+async function sendDocumentOffline() {
   await app.setOnline(false);
-  await storeUploadJob(app.services);
-  await app.restart();
+  await takePhoto();
+  await pressControl('Send to Harbour Accounting');
 }
 
 describe('permission', () => {
@@ -79,7 +85,7 @@ describe('permission', () => {
 
   it.each([
     ['opens a request that is due later', () => pressControl(/Fuel receipts/)],
-    ['has a document waiting offline', restartOfflineWithUnsentDocument],
+    ['sends a document offline', sendDocumentOffline],
   ])('is requested when the client %s', async (_description, performAction) => {
     await app.launchSignedIn();
 
@@ -155,7 +161,17 @@ describe('due-date reminders', () => {
 describe('the reminder about unsent documents', () => {
   it('is set when the client leaves the app, also after an offline launch', async () => {
     await launchWithPermission();
-    await restartOfflineWithUnsentDocument();
+    await sendDocumentOffline();
+    await app.restart();
+
+    await app.setAppState('background');
+
+    expect(listTitles()).toContain(UNSENT_TITLE);
+  });
+
+  it('covers a photo that was never sent', async () => {
+    await launchWithPermission();
+    await takePhoto();
 
     await app.setAppState('background');
 
@@ -164,7 +180,7 @@ describe('the reminder about unsent documents', () => {
 
   it('is cancelled when the client returns', async () => {
     await launchWithPermission();
-    await restartOfflineWithUnsentDocument();
+    await sendDocumentOffline();
     await app.setAppState('background');
 
     await app.setAppState('active');
@@ -175,7 +191,7 @@ describe('the reminder about unsent documents', () => {
   it('is not set while notifications are off', async () => {
     turnNotificationsOff();
     await launchWithPermission();
-    await restartOfflineWithUnsentDocument();
+    await sendDocumentOffline();
 
     await app.setAppState('background');
 
