@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/src/theme/colors';
 import { sizes, spacing } from '@/src/theme/tokens';
@@ -8,6 +8,10 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** Above this text scale the icon is omitted, so that long words fit on a line. */
+const MAX_ICON_FONT_SCALE = 1.4;
+const TITLE_MAX_FONT_SCALE = 1.6;
 
 export interface ListRowProps {
   title: string;
@@ -34,12 +38,17 @@ export function ListRow({
   role = 'button',
   isChecked,
 }: ListRowProps): ReactNode {
+  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
   const isDestructiveAction = tone === 'danger' && onPress !== undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
-        <Text variant="subheading" color={isDestructiveAction ? 'danger' : 'text'}>
+        <Text
+          variant="subheading"
+          color={isDestructiveAction ? 'danger' : 'text'}
+          maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+        >
           {title}
         </Text>
         {description ? (
