@@ -24,7 +24,9 @@ export function WorkspacesProvider({ children }: PropsWithChildren): ReactNode {
 
   const handleWorkspaceRemoved = useEffectEvent((workspace: Workspace) => {
     showToast('info', t('workspaces.removed', { firmName: workspace.name }));
-    if (workspace.id === currentWorkspace?.id && router.canDismiss()) router.dismissAll();
+    // Without another workspace, the route guard closes the firm's screens.
+    const isSwitchingFirm = workspace.id === currentWorkspace?.id && workspaces.length > 1;
+    if (isSwitchingFirm && router.canDismiss()) router.dismissAll();
   });
 
   useEffect(() => {
