@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useIsAppActive } from '@/src/shared/hooks/useIsAppActive';
+import { useIsAppLocked } from '@/src/shared/hooks/useIsAppLocked';
 
 import { useMessageStores } from './useMessageStores';
 
@@ -15,7 +16,8 @@ export function useVisibleThreadSync(): void {
   const syncedSequence = useStore(thread, (state) => state.syncedSequence);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
-  const isVisible = isFocused && isAppActive;
+  const isAppLocked = useIsAppLocked();
+  const isVisible = isFocused && isAppActive && !isAppLocked;
 
   useEffect(() => {
     if (isVisible) thread.getState().markMessagesRead();
