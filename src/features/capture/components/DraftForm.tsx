@@ -12,7 +12,7 @@ import { CategoryChips } from './CategoryChips';
 import { ConsentRow } from './ConsentRow';
 import { CurrencyButton } from './CurrencyButton';
 import { DocumentDateField } from './DocumentDateField';
-import { AMOUNT_KEYBOARD_TYPE, DraftTextField } from './DraftTextField';
+import { DraftTextField } from './DraftTextField';
 import { PageStrip } from './PageStrip';
 import { PdfRow } from './PdfRow';
 import { RequestLinkRow } from './RequestLinkRow';
@@ -24,7 +24,7 @@ const MIN_FIELD_WIDTH = 160;
 export function DraftForm({ item }: { item: ReviewItem }): ReactNode {
   const { t } = useTranslation();
   const { draftStore } = useCaptureSession();
-  const { draft, fields, isProcessing, duplicateLocation } = item;
+  const { draft, fields, duplicateLocation } = item;
   const [firstPage] = draft.pages;
 
   function changeDraft(changes: Partial<Draft>): void {
@@ -48,7 +48,7 @@ export function DraftForm({ item }: { item: ReviewItem }): ReactNode {
         <>
           <PageStrip draft={draft} />
           <RowGroup>
-            <ConsentRow isReading={isProcessing} />
+            <ConsentRow item={item} />
           </RowGroup>
         </>
       )}
@@ -73,7 +73,7 @@ export function DraftForm({ item }: { item: ReviewItem }): ReactNode {
         <DraftTextField
           label={t('capture.fields.total')}
           field={fields.total}
-          keyboardType={AMOUNT_KEYBOARD_TYPE}
+          isAmount
           accessory={
             <CurrencyButton
               currency={draft.currency}

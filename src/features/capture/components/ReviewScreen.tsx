@@ -15,9 +15,8 @@ import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { Button } from '@/src/shared/ui/Button';
 import { Chip } from '@/src/shared/ui/Chip';
-import { Text } from '@/src/shared/ui/Text';
-import { BAR_MAX_FONT_SCALE } from '@/src/theme/tokens';
 
+import { BatchFooter } from './BatchFooter';
 import { BatchList } from './BatchList';
 import { ExitGuard } from './ExitGuard';
 import { SingleReview } from './SingleReview';
@@ -52,7 +51,7 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
   const batch = selectBatch(useFrozenValue(drafts, isEmpty || isBeingQueued), firm.id);
   const items = useReviewItems(batch);
   const documentCount = new Set([...batch.map(({ id }) => id), ...incomingDraftIds]).size;
-  const isList = documentCount > 1;
+  const batchProps = { firm, items, documentCount };
 
   function addDocuments(): void {
     openSourceSheet({ firm, request: getCommonRequest(batch) ?? null }, { isContinuous: true });
@@ -60,52 +59,41 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
 
   return (
     <>
-      <Screen
-        isScrollable={!isList}
-        header={
-          <ScreenHeader
-            leadingButton="close"
-            title={isList ? t('capture.batch.title', { documentCount }) : t('capture.review.title')}
-            action={
-              isList &&
-              documentCount < MAX_BATCH_SIZE && (
-                <Chip icon="plus" label={t('capture.batch.addMore')} onPress={addDocuments} />
-              )
-            }
-          />
-        }
-        footer={
-          <>
-            {isList && (
-              <Text
-                variant="caption"
-                color="textMuted"
-                align="center"
-                numberOfLines={1}
-                maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
-              >
-                {t('capture.send.recipient', { firmName: firm.name })}
-              </Text>
-            )}
+      {documentCount > 1 ? (
+        <Screen
+          isScrollable={false}
+          header={
+            <ScreenHeader
+              leadingButton="close"
+              title={t('capture.batch.title', { documentCount })}
+              action={
+                documentCount < MAX_BATCH_SIZE && (
+                  <Chip icon="plus" label={t('capture.batch.addMore')} onPress={addDocuments} />
+                )
+              }
+            />
+          }
+          footer={
+            <BatchFooter {...batchProps} isSending={sending.isPending} onSend={sending.run} />
+          }
+        >
+          <BatchList {...batchProps} />
+        </Screen>
+      ) : (
+        <Screen
+          header={<ScreenHeader leadingButton="close" title={t('capture.review.title')} />}
+          footer={
             <Button
               icon="send"
-              label={
-                isList
-                  ? t('capture.send.all', { documentCount })
-                  : t('capture.send.toFirm', { firmName: firm.name })
-              }
+              label={t('capture.send.toFirm', { firmName: firm.name })}
               isLoading={sending.isPending}
               onPress={sending.run}
             />
-          </>
-        }
-      >
-        {isList ? (
-          <BatchList firmId={firm.id} items={items} documentCount={documentCount} />
-        ) : (
+          }
+        >
           <SingleReview item={items[0]} />
-        )}
-      </Screen>
+        </Screen>
+      )}
       <ExitGuard
         isEnabled={!isEmpty && !sending.isPending}
         firmId={firm.id}

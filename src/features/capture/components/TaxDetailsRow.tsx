@@ -10,7 +10,7 @@ import { Icon } from '@/src/shared/ui/Icon';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { spacing } from '@/src/theme/tokens';
 
-import { AMOUNT_KEYBOARD_TYPE, DraftTextField } from './DraftTextField';
+import { DraftTextField } from './DraftTextField';
 
 interface TaxDetailsRowProps {
   fields: DraftFields;
@@ -47,7 +47,7 @@ export function TaxDetailsRow({ fields, currency, onChangeText }: TaxDetailsRowP
           <DraftTextField
             label={t('capture.fields.gstAmount')}
             field={gstAmount}
-            keyboardType={AMOUNT_KEYBOARD_TYPE}
+            isAmount
             onChangeText={(text) => onChangeText('gstAmount', text)}
           />
           <DraftTextField

@@ -51,38 +51,14 @@ export function createDraftImporter(dependencies: Dependencies): DraftImporter {
       : { kind: 'pending', id, sourcePath: path, fileName: name, attemptCount: 0 };
   }
 
-  async function createDraft(
-    id: string,
-    target: CaptureTarget,
-    file: InspectedFile,
-  ): Promise<void> {
-    const { drafts } = draftStore.getState();
-    if (selectBatch(drafts, target.firm.id).length >= MAX_BATCH_SIZE) {
+  function requireCapacity(draftId: string, { firm, replacedPageId }: CaptureTarget): void {
+    const draft = draftStore.getDraft(draftId);
+    if (draft && !replacedPageId && draft.pages.length >= MAX_PAGE_COUNT) {
+      throw new FileRefusedError('page_limit');
+    }
+    if (!draft && selectBatch(draftStore.getState().drafts, firm.id).length >= MAX_BATCH_SIZE) {
       throw new FileRefusedError('batch_limit');
     }
-    await draftStore.addDraft({
-      id,
-      sequence: (drafts.at(-1)?.sequence ?? 0) + 1,
-      captureDate: toCalendarDate(new Date()),
-      firm: { id: target.firm.id, name: target.firm.name },
-      request: target.request && { id: target.request.id, title: target.request.title },
-      category: file.extension === 'pdf' ? 'invoice' : 'receipt',
-      currency: DEFAULT_CURRENCY,
-      fileName: file.name,
-      pages: [await storePage(file)],
-      typedValues: {},
-      isSubmitted: false,
-    });
-  }
-
-  async function addPage(draft: Draft, target: CaptureTarget, file: InspectedFile): Promise<void> {
-    const replacedPage = draft.pages.find(({ id }) => id === target.replacedPageId);
-    if (replacedPage) {
-      return draftStore.replacePage(draft.id, replacedPage.id, [await storePage(file)]);
-    }
-    if (draft.pages.length >= MAX_PAGE_COUNT) throw new FileRefusedError('page_limit');
-    const page = await storePage(file);
-    await draftStore.updateDraft(draft.id, ({ pages }) => ({ pages: [...pages, page] }));
   }
 
   async function importFile(
@@ -90,38 +66,60 @@ export function createDraftImporter(dependencies: Dependencies): DraftImporter {
     target: CaptureTarget,
     file: InspectedFile,
   ): Promise<void> {
+    const { firm, request, replacedPageId } = target;
+    requireCapacity(draftId, target);
+    const page = await storePage(file);
+
     const draft = draftStore.getDraft(draftId);
-    try {
-      await (draft ? addPage(draft, target, file) : createDraft(draftId, target, file));
-    } catch (error) {
-      draftStore.reportRefusal(file.name, error);
+    if (draft && !draft.isSubmitted) {
+      const replacedPage = draft.pages.find(({ id }) => id === replacedPageId);
+      return replacedPage
+        ? draftStore.replacePage(draftId, replacedPage.id, [page])
+        : draftStore.updateDrafts([draft], { pages: [...draft.pages, page] });
     }
-    draftStore.setState((state) => ({ incomingDraftIds: state.incomingDraftIds.slice(1) }));
+    return draftStore.addDraft({
+      // A page for a draft that was sent meanwhile is a new document, so it needs a new id.
+      id: draftId === target.draftId ? createId() : draftId,
+      sequence: (draftStore.getState().drafts.at(-1)?.sequence ?? 0) + 1,
+      captureDate: toCalendarDate(new Date()),
+      firm: { id: firm.id, name: firm.name },
+      request: request && { id: request.id, title: request.title },
+      category: page.kind === 'pdf' ? 'invoice' : 'receipt',
+      currency: DEFAULT_CURRENCY,
+      fileName: file.name,
+      pages: [page],
+      typedValues: {},
+      isSubmitted: false,
+    });
+  }
+
+  function queueImport(draftId: string, target: CaptureTarget, file: InspectedFile): Promise<void> {
+    draftStore.setState((state) => ({ incomingDraftIds: [...state.incomingDraftIds, draftId] }));
+    return runInOrder(async () => {
+      try {
+        await importFile(draftId, target, file);
+      } catch (error) {
+        draftStore.reportRefusal(file.name, error);
+      }
+      draftStore.setState((state) => ({ incomingDraftIds: state.incomingDraftIds.slice(1) }));
+    });
   }
 
   return {
     inspectFiles: async (files) => {
-      const acceptedFiles: InspectedFile[] = [];
-      for (const file of files) {
-        try {
-          acceptedFiles.push(await inspectFile(fileStorage, file));
-        } catch (error) {
-          draftStore.reportRefusal(file.name, error);
-        }
-      }
-      return acceptedFiles;
+      const results = await Promise.allSettled(files.map((file) => inspectFile(fileStorage, file)));
+      return results.flatMap((result, fileIndex) => {
+        if (result.status === 'fulfilled') return [result.value];
+        draftStore.reportRefusal(files[fileIndex]?.name ?? null, result.reason);
+        return [];
+      });
     },
 
     importFiles: async (target, files, grouping) => {
-      // The id of a draft that was sent meanwhile must not be used for another document.
-      const sharedDraftId = draftStore.getDraft(target.draftId)?.id ?? createId();
+      const pagesDraftId = target.draftId ?? createId();
       const imports = files.map((file) => {
         const isPage = grouping === 'pages' && file.extension !== 'pdf';
-        const draftId = isPage ? sharedDraftId : createId();
-        draftStore.setState((state) => ({
-          incomingDraftIds: [...state.incomingDraftIds, draftId],
-        }));
-        return runInOrder(importFile, draftId, target, file);
+        return queueImport(isPage ? pagesDraftId : createId(), target, file);
       });
       await Promise.all(imports);
       void pageRenderer.renderPendingPages();

@@ -89,13 +89,16 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
     return imagePages;
   }
 
+  function isPageInDraft(draftId: string, page: DraftPage): boolean {
+    return draftStore.getDraft(draftId)?.pages.some(({ id }) => id === page.id) ?? false;
+  }
+
   async function commitPages(
     draftId: string,
     page: DraftPage,
     results: ImagePage[],
   ): Promise<void> {
-    const isPageInDraft = draftStore.getDraft(draftId)?.pages.some(({ id }) => id === page.id);
-    if (isPageInDraft && draftStore.getState().isActive) {
+    if (isPageInDraft(draftId, page) && draftStore.getState().isActive) {
       await draftStore.replacePage(draftId, page.id, results);
     } else {
       await draftFiles.deletePageFiles(results, [page]);
@@ -112,8 +115,8 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
     try {
       await commitPages(draftId, page, await createImagePages(draftId, page));
     } catch (error) {
-      // Sign-out empties the cache, so a failure after it says nothing about the image.
-      if (!draftStore.getState().isActive) return false;
+      // Sign-out and Discard delete files, so a failure after them says nothing about the image.
+      if (!draftStore.getState().isActive || !isPageInDraft(draftId, page)) return true;
       if (error instanceof StorageFullError) {
         draftStore.setState({ hasSaveFailed: true });
         await draftStore.replacePage(draftId, page.id, [{ ...page, attemptCount: 0 }]);

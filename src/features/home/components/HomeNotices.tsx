@@ -2,18 +2,24 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftNotice } from '@/src/features/capture/components/DraftNotice';
 import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
-import { useInvitations } from '@/src/features/workspaces/hooks/useWorkspaces';
+import {
+  useInvitations,
+  useOptionalCurrentWorkspace,
+} from '@/src/features/workspaces/hooks/useWorkspaces';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
 
 export function HomeNotices(): ReactNode {
   const { t } = useTranslation();
+  const workspace = useOptionalCurrentWorkspace();
   const invitationCount = useInvitations().pending.length;
 
   return (
     <>
       <OfflineBanner />
+      {workspace && <DraftNotice firmId={workspace.id} />}
       <RemovedWorkspaceNotice />
       {invitationCount > 0 && (
         <Banner

@@ -1,0 +1,85 @@
+import { createPendingPromise, TestCapture } from '@/test/test-capture';
+
+let capture: TestCapture;
+
+beforeEach(() => {
+  capture = new TestCapture();
+});
+
+it('restores every draft whole and in order', async () => {
+  await capture.addReceipt();
+  await capture.addFiles([capture.createFile('bill.pdf'), ...capture.createPhotos(3)]);
+  await capture.setTypedValues({ total: '12,5', note: 'Work ute' });
+  const expectedDrafts = capture.state.drafts;
+
+  await capture.restart();
+
+  expect(capture.state.drafts).toEqual(expectedDrafts);
+});
+
+it('keeps the files that were copied before an import was interrupted', async () => {
+  const { fileStorage } = capture.services;
+  const { copyFile } = fileStorage;
+  jest
+    .spyOn(fileStorage, 'copyFile')
+    .mockImplementationOnce(copyFile)
+    .mockImplementationOnce(createPendingPromise);
+  await capture.addFiles(capture.createPhotos(3));
+
+  await capture.restart();
+
+  expect(capture.state.drafts).toMatchObject([
+    { fileName: 'photo-1.jpg', pages: [{ kind: 'image' }] },
+  ]);
+});
+
+it('deletes a file that belongs to no draft at launch', async () => {
+  await capture.session.draftFiles.storeFile(capture.createPhoto().uri, 'jpg');
+
+  await capture.restart();
+
+  expect(capture.services.fileStorage.listAllPaths()).toEqual([]);
+});
+
+describe('with an unreadable record', () => {
+  beforeEach(async () => {
+    await capture.addFiles([capture.createFile('first.pdf'), capture.createFile('second.pdf')]);
+    await capture.userData.storage.setItem(
+      `drafts/${capture.firstDraft.id}`,
+      '{"formatVersion":2}',
+    );
+  });
+
+  it('restores the other drafts', async () => {
+    await capture.restart();
+
+    expect(capture.state.drafts).toMatchObject([{ fileName: 'second.pdf' }]);
+  });
+
+  it('deletes no file', async () => {
+    await capture.restart();
+
+    expect(capture.services.fileStorage.listAllPaths()).toHaveLength(2);
+  });
+});
+
+describe('after a failed write', () => {
+  beforeEach(async () => {
+    await capture.addReceipt();
+    jest
+      .spyOn(capture.userData.storage, 'setItem')
+      .mockRejectedValueOnce(new Error('disk is full'));
+    await capture.setTypedValues({ total: '12' });
+  });
+
+  it('reports the failure', () => {
+    expect(capture.state.hasSaveFailed).toBe(true);
+  });
+
+  it('stores the change on retry', async () => {
+    await capture.session.draftStore.retryFailedWrites();
+    await capture.restart();
+
+    expect(capture.firstDraft.typedValues).toEqual({ total: '12' });
+  });
+});
