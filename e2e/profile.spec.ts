@@ -39,7 +39,7 @@ test('acceptance 10: an invalid business number saves nothing', async ({ page, c
   });
 });
 
-test('details reach the firm as they were typed, without separators', async ({ page, client }) => {
+test('the firm receives saved details in normalised form', async ({ page, client }) => {
   await openProfile(page);
   await fillFields(page, {
     'Full name': 'Nguyễn Thị Hương',

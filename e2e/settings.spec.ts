@@ -25,7 +25,7 @@ for (const name of ['Language', 'Appearance', 'How your data is kept', 'Sign out
   });
 }
 
-test('the chosen language outlasts sign-out and a restart', async ({ page }) => {
+test('the chosen language persists after sign-out and a restart', async ({ page }) => {
   await page.getByRole('button', { name: 'Language' }).click();
   await page.getByRole('radio', { name: '简体中文' }).click();
   await page.getByRole('button', { name: '退出登录' }).click();

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { showToast } from '@/src/shared/feedback/toast';
 import { createDocument } from '@/test/fixtures';
-import { storeUploadJob } from '@/test/stored-upload-job';
 import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
 
 let app: TestApp;
@@ -15,6 +14,16 @@ async function backgroundApp(durationMs: number) {
   await app.setAppState('background');
   await advanceTime(durationMs);
   await app.setAppState('active');
+}
+
+async function queueDocumentOffline() {
+  const { filePicker, imageEditor } = app.services;
+  filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
+  await app.setOnline(false);
+  await pressControl('Back');
+  await pressControl('Capture');
+  await pressControl(/^Camera/);
+  await pressControl('Send to Harbour Accounting');
 }
 
 it('says why the lock cannot be enabled on a phone without a passcode', async () => {
@@ -92,12 +101,10 @@ describe('with the lock enabled and its prompts cancelled', () => {
 
   it('uploads a queued document while locked', async () => {
     app.server.setHandler('post', '/firms/{firmId}/documents', () => createDocument());
-    app.server.isReachable = false;
-    await storeUploadJob(app.services);
-    await advanceTime(0);
-    app.server.isReachable = true;
+    await queueDocumentOffline();
+    await backgroundApp(60_000);
 
-    await app.restart();
+    await app.setOnline(true);
 
     expect(app.server.getRequests('post', '/firms/{firmId}/documents')).toHaveLength(1);
   });

@@ -23,7 +23,7 @@ export function ProfileCard(): ReactNode {
         <Text variant="subheading" numberOfLines={2}>
           {fullName || t('settings.account')}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
+        <Text variant="caption" color="textMuted">
           {email}
         </Text>
         <Text variant="label" color="primary" isBold>

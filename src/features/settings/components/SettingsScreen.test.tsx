@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { darkColors } from '@/src/theme/colors';
 import { createPage } from '@/test/fixtures';
 import { setProfileRoutes } from '@/test/profile-routes';
-import { storeUploadJob } from '@/test/stored-upload-job';
 import { pressControl, TestApp } from '@/test/test-app';
 
 let app: TestApp;
@@ -124,14 +123,19 @@ it('signs out without a network', async () => {
 });
 
 describe('with one queued document and one draft', () => {
-  beforeEach(async () => {
+  async function takePhoto() {
     const { filePicker, imageEditor } = app.services;
-    app.server.setHandler('post', '/firms/{firmId}/documents', () => new Promise(() => undefined));
-    await storeUploadJob(app.services);
-    await app.launchSignedIn();
     filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
     await pressControl('Capture');
     await pressControl(/^Camera/);
+  }
+
+  beforeEach(async () => {
+    await app.launchSignedIn();
+    await app.setOnline(false);
+    await takePhoto();
+    await pressControl('Send to Harbour Accounting');
+    await takePhoto();
     await pressControl('Close');
     await pressControl('Keep for later');
     await pressControl('Settings');
