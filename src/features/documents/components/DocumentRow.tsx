@@ -15,7 +15,8 @@ import type { ColorName } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/tokens';
 
 // With less room for the text than this, the amount or badge beside it moves to its own line.
-const MIN_TEXT_WIDTH = 72;
+const MIN_TITLE_WIDTH = 100;
+const MIN_DESCRIPTION_WIDTH = 72;
 
 interface DocumentRowProps {
   document: DocumentFields;
@@ -38,7 +39,8 @@ export function DocumentRow({
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormatter();
   const { fontScale } = useWindowDimensions();
-  const textStyle = [styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
+  const titleStyle = [styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }];
+  const descriptionStyle = [styles.text, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }];
   const total = formatDocumentTotal(document);
   const date = document.docDate && formatShortDate(document.docDate);
   const categoryAndDate = [getCategoryLabel(document.category, t), date]
@@ -50,7 +52,7 @@ export function DocumentRow({
       {thumbnail}
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text isBold numberOfLines={2} style={textStyle}>
+          <Text isBold numberOfLines={2} style={titleStyle}>
             {getDocumentTitle(document, t)}
           </Text>
           {total !== null && (
@@ -60,7 +62,7 @@ export function DocumentRow({
           )}
         </View>
         <View style={styles.line}>
-          <Text variant="caption" color={descriptionColor} style={textStyle}>
+          <Text variant="caption" color={descriptionColor} style={descriptionStyle}>
             {description ?? categoryAndDate}
           </Text>
           <View style={styles.trailing}>{badge}</View>

@@ -41,7 +41,14 @@ function LocalImage({ filePath }: LocalSource): ReactNode {
   const uri = useFileUri(filePath ?? null);
 
   if (!uri) return null;
-  return <Image accessibilityLabel="" source={{ uri }} style={StyleSheet.absoluteFill} />;
+  return (
+    <Image
+      accessibilityLabel=""
+      source={{ uri }}
+      cachePolicy="memory"
+      style={StyleSheet.absoluteFill}
+    />
+  );
 }
 
 function ServerImage({ firmId, document: { id } }: ServerSource): ReactNode {

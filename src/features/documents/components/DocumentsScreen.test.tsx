@@ -44,7 +44,7 @@ it('loads the list on Retry after a failure', async () => {
   expect(await screen.findByText('Coastal Fuel')).toBeOnTheScreen();
 });
 
-describe('filters', () => {
+describe('filters and export', () => {
   beforeEach(async () => {
     app.server.setHandler('get', LIST_PATH, () => createPage(DOCUMENTS));
     await openDocumentsTab();
@@ -83,6 +83,18 @@ describe('filters', () => {
 
     expect(screen.getByText('Southern Mobile')).toBeOnTheScreen();
     expect(screen.queryByText('Coastal Fuel')).toBeNull();
+  });
+
+  it('does not share an export that finishes after the session has ended', async () => {
+    app.services.fileStorage.downloadToCache = () =>
+      new Promise((resolve) => setTimeout(() => resolve('file:///cache/export.zip'), 60_000));
+    await pressControl('Export');
+    app.server.setError('get', LIST_PATH, new HttpError(401, 'unauthenticated'));
+    await app.setAppState('active');
+
+    await advanceTime(60_000);
+
+    expect(app.services.fileSharing.sharedFiles).toEqual([]);
   });
 
   it('says so when the export fails', async () => {

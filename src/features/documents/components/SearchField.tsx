@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TextField } from '@/src/shared/forms/TextField';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -8,6 +8,7 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { sizes } from '@/src/theme/tokens';
 
 const MAX_SEARCH_LENGTH = 200;
+const MIN_WINDOW_WIDTH_FOR_HINT = 300;
 
 interface SearchFieldProps {
   value: string;
@@ -16,12 +17,14 @@ interface SearchFieldProps {
 
 export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForHint = width / fontScale >= MIN_WINDOW_WIDTH_FOR_HINT;
 
   return (
     <TextField
       label={t('documents.search.label')}
       isLabelHidden
-      placeholder={t('documents.search.placeholder')}
+      placeholder={t(hasRoomForHint ? 'documents.search.hint' : 'documents.search.shortHint')}
       leadingIcon="magnify"
       value={value}
       onChangeText={onChange}

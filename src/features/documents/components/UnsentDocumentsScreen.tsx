@@ -20,6 +20,8 @@ import { DocumentRow } from './DocumentRow';
 import { DocumentThumbnail } from './DocumentThumbnail';
 import { ShareButton } from './ShareButton';
 
+const MIN_BUTTON_WIDTH = 130;
+
 /** The documents that can no longer be sent. It needs no workspace. */
 export function UnsentDocumentsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -59,7 +61,7 @@ function UnsentDocumentCard({ job }: { job: UploadJob }): ReactNode {
       <Text variant="label" color="warning" style={styles.reason}>
         {t(`uploads.explanations.${reason}`, { firmName: firm.name })}
       </Text>
-      <Columns>
+      <Columns minColumnWidth={MIN_BUTTON_WIDTH}>
         <ShareButton entry={toJobEntry(job)} />
         <DiscardButton jobId={document.id} />
       </Columns>

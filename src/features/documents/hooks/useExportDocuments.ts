@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/src/api/api-context';
 import { useServices } from '@/src/device/services';
+import { useAuthStore } from '@/src/features/auth/hooks/useAuth';
 import type { DocumentFilters } from '@/src/features/documents/lib/document-filters';
 import { getExportFileName } from '@/src/features/documents/lib/file-names';
 import { showToast } from '@/src/shared/feedback/toast';
@@ -21,6 +22,7 @@ interface ExportAction {
 export function useExportDocuments(): ExportAction {
   const { t } = useTranslation();
   const api = useApi();
+  const authStore = useAuthStore();
   const { fileStorage, fileSharing } = useServices();
 
   return useAsyncAction(
@@ -31,6 +33,8 @@ export function useExportDocuments(): ExportAction {
       });
       const fileName = getExportFileName(firm.name, filters);
       const uri = await fileStorage.downloadToCache({ ...request, fileName });
+      // A long download can end after a sign-out, when someone else may hold the phone.
+      if (authStore.getState().session?.api !== api) return;
       await fileSharing.shareFile(uri, 'application/zip');
     },
     () => showToast('error', t('documents.exportFailed')),

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/src/api/types';
 import { toCalendarDate } from '@/src/shared/lib/calendar-date';
+import { foldText } from '@/src/shared/lib/fold-text';
 
 import type { DocumentEntry } from './document-entry';
 
@@ -40,15 +41,6 @@ function matchesSearch({ document }: DocumentEntry, search: string): boolean {
   return foldText(search)
     .split(/\s+/)
     .every((term) => text.includes(term) || text.includes(normalizeAmount(term)));
-}
-
-/** Removes case, accents and apostrophes. Unicode does not decompose the Vietnamese đ. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f'‘’]/g, '')
-    .replace(/đ/g, 'd');
 }
 
 /** Turns "$1,264.90" into "1264.90" and "12,50" into "12.50". Other terms are unchanged. */

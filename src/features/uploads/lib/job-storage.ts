@@ -40,7 +40,6 @@ export function createJobStorage(dependencies: JobStorageDependencies): JobStora
     formatVersion: 1,
     schema: storedJobSchema,
   });
-
   // AsyncStorage replaces a damaged database with an empty one. This record shows that it has not.
   const markerTable = createRecordTable(userData.storage, {
     tableName: 'upload-markers',
