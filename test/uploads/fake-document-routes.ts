@@ -1,5 +1,4 @@
 import type { Schemas } from '@/src/api/types';
-
 import { HttpError, type FakeServer } from '@/test/fake-server';
 import type { InMemoryFileStorage } from '@/test/fakes/in-memory-file-storage';
 import { createDocument, createPage } from '@/test/fixtures';

@@ -1,6 +1,5 @@
 import type { Schemas } from '@/src/api/types';
 import type { UploadJobInput } from '@/src/features/uploads/lib/upload-job';
-
 import type { InMemoryFileStorage } from '@/test/fakes/in-memory-file-storage';
 import { HARBOUR_FIRM } from '@/test/fixtures';
 

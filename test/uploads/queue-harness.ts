@@ -3,15 +3,15 @@ import axios from 'axios';
 import { createApiClient } from '@/src/api/api-client';
 import { openUserData } from '@/src/features/auth/lib/user-data';
 import { createUploadQueue } from '@/src/features/uploads/stores/upload-queue';
+import { FakeServer } from '@/test/fake-server';
+import { InMemoryFileStorage } from '@/test/fakes/in-memory-file-storage';
+import { TEST_USER } from '@/test/fixtures';
 
 import { FakeClock } from './fake-clock';
 import { FakeDocumentRoutes } from './fake-document-routes';
 import { FakeNetwork } from './fake-network';
 import { FakeProcess, type StorageFaults } from './fake-process';
 import { createJobInput } from './job-input';
-import { FakeServer } from '@/test/fake-server';
-import { InMemoryFileStorage } from '@/test/fakes/in-memory-file-storage';
-import { TEST_USER } from '@/test/fixtures';
 
 /** A running upload queue with the real API client, on a fake phone, network and server. */
 export class QueueHarness {
