@@ -41,6 +41,17 @@ describe('on the Messages tab', () => {
     expect(harbourThread.readSequences.client).toBe(0);
   });
 
+  it('leaves a message unread behind the app lock', async () => {
+    await pressControl('Settings');
+    await pressControl(/App lock/, 'switch');
+    app.services.deviceAuthenticator.isUserRecognized = false;
+    await app.restart('/messages');
+
+    await deliverMessage(harbourThread);
+
+    expect(harbourThread.readSequences.client).toBe(0);
+  });
+
   it('shows no notice for a message that is on screen', async () => {
     await deliverMessage(harbourThread);
 
