@@ -70,6 +70,10 @@ module.exports = defineConfig([
           name,
           message: 'Import the subpath: Metro bundles everything that an index file exports.',
         })),
+        ...['zod', 'zod/mini'].map((name) => ({
+          name,
+          message: 'Import zod/v3: the other entry points add 400 kB to each bundle.',
+        })),
         {
           name: 'react-native',
           importNames: ['Text', 'Button', 'Alert', 'Modal'],

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createRecordTable } from './record-table';
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { createPrefixedStorage, type KeyValueStorage } from './key-value-storage';
 
@@ -6,7 +6,7 @@ export interface RecordFormat<Value> {
   tableName: string;
   /** A change to `schema` that rejects stored records needs a new version and a migration. */
   formatVersion: number;
-  schema: z.ZodMiniType<Value>;
+  schema: z.ZodType<Value>;
 }
 
 export interface RecordTable<Value> {

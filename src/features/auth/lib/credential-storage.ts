@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { SecureStorage } from '@/src/device/secure-storage';
 import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';

@@ -1,12 +1,15 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 export const CODE_LENGTH = 6;
 
+// Only the shape is checked here, because zod's email rule refuses addresses in other scripts.
+const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+\.[^\s@]+$/;
+
 export const emailFormSchema = z.object({
-  email: z.pipe(
-    z.string().check(z.normalize('NFKC'), z.trim(), z.toLowerCase()),
-    z.email({ pattern: z.regexes.unicodeEmail }),
-  ),
+  email: z
+    .string()
+    .transform((text) => text.normalize('NFKC').trim().toLowerCase())
+    .refine((email) => EMAIL_PATTERN.test(email)),
 });
 
 /** Extracts the code from typed or pasted text such as "482 913" or "Your code is 482913". */

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { DOCUMENT_CATEGORIES } from '@/src/features/documents/lib/document-labels';
 
@@ -25,14 +25,17 @@ const rectSchema = z.object({
 });
 
 /** `rect` refers to the page after its clockwise rotation. */
-const cropSchema = z.object({ rotationDegrees: z.literal([0, 90, 180, 270]), rect: rectSchema });
+const cropSchema = z.object({
+  rotationDegrees: z.union([z.literal(0), z.literal(90), z.literal(180), z.literal(270)]),
+  rect: rectSchema,
+});
 
 /** An image that is safe on disk and has not been rendered yet. */
 const pendingPageSchema = z.object({
   kind: z.literal('pending'),
   id: z.string(),
   sourcePath: z.string(),
-  fileName: z.nullable(z.string()),
+  fileName: z.string().nullable(),
   attemptCount: z.number(),
 });
 
@@ -66,13 +69,13 @@ export const draftSchema = z.object({
   sequence: z.number(),
   captureDate: z.string(),
   firm: firmSchema,
-  request: z.nullable(requestSchema),
+  request: requestSchema.nullable(),
   category: z.enum(DOCUMENT_CATEGORIES),
   currency: z.string(),
-  fileName: z.nullable(z.string()),
+  fileName: z.string().nullable(),
   pages: z.array(z.discriminatedUnion('kind', [pendingPageSchema, imagePageSchema, pdfPageSchema])),
   /** Has an entry only for a field that the user edited. */
-  typedValues: z.partialRecord(z.enum(FIELD_NAMES), z.string()),
+  typedValues: z.record(z.enum(FIELD_NAMES), z.string()),
   /** Set from Send until the upload queue has the document. */
   isSubmitted: z.boolean(),
 });
@@ -80,9 +83,9 @@ export const draftSchema = z.object({
 /** Where picked files go: into new drafts, or into the draft `draftId`. */
 export const captureTargetSchema = z.object({
   firm: firmSchema,
-  request: z.nullable(requestSchema),
-  draftId: z.optional(z.string()),
-  replacedPageId: z.optional(z.string()),
+  request: requestSchema.nullable(),
+  draftId: z.string().optional(),
+  replacedPageId: z.string().optional(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;

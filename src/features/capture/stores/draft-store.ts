@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { draftSchema, type Draft, type DraftPage } from '@/src/features/capture/lib/draft';

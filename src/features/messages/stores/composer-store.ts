@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
@@ -6,7 +6,7 @@ import { createRecordTable } from '@/src/shared/lib/record-table';
 
 const RECORD_ID = 'draft';
 
-const draftSchema = z.object({ text: z.string(), documentId: z.nullable(z.string()) });
+const draftSchema = z.object({ text: z.string(), documentId: z.string().nullable() });
 
 type MessageDraft = z.infer<typeof draftSchema>;
 

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand';
 
 import { ACKNOWLEDGEMENT_TIMEOUT_MS } from '@/src/api/socket';
@@ -13,7 +13,7 @@ import type { ThreadStore } from './thread-store';
 const unsentMessageSchema = z.object({
   id: z.string(),
   body: z.string(),
-  documentId: z.nullable(z.string()),
+  documentId: z.string().nullable(),
   createdAt: z.string(),
 });
 

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { useServices } from '@/src/device/services';
 import { useOpenInWorkspace } from '@/src/features/messages/hooks/useOpenInWorkspace';
 
 // The system keeps notifications across app updates, so new fields must be optional.
-const tapDataSchema = z.object({ firmId: z.string(), requestId: z.optional(z.string()) });
+const tapDataSchema = z.object({ firmId: z.string(), requestId: z.string().optional() });
 
 /** Opens the request of a due-date reminder, or the Documents tab for unsent documents. */
 export function useNotificationTaps(): void {

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { useSession } from '@/src/features/auth/hooks/useSession';
 import { useProfile } from '@/src/features/profile/hooks/useProfile';

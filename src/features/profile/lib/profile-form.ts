@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import { ApiError } from '@/src/api/api-error';
 import type { Profile } from '@/src/features/profile/stores/profile-store';
@@ -13,34 +13,37 @@ const MAX_ADDRESS_LENGTH = 300;
 // Whitespace, parentheses, dashes, and the invisible marks that come with a copied contact.
 const SEPARATOR_PATTERN = /[\s()\-\u2010-\u2015\u200b-\u200f\u202a-\u202e]/g;
 
-function createTextSchema(maxLength: number): z.ZodMiniType<string, string> {
-  return z.string().check(
-    z.trim(),
-    z.refine((text) => countCodePoints(text) <= maxLength),
-  );
+function createTextSchema(maxLength: number): z.ZodType<string> {
+  return z
+    .string()
+    .trim()
+    .refine((text) => countCodePoints(text) <= maxLength);
+}
+
+function removeSeparators(text: string): string {
+  // NFKC converts the full-width digits of Chinese keyboards to ASCII.
+  return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '');
 }
 
 /** A blank value is valid: it clears the field on the server. */
-function createNumberSchema(isValid: (digits: string) => boolean): z.ZodMiniType<string, string> {
-  return z.string().check(
-    // NFKC converts the full-width digits of Chinese keyboards to ASCII.
-    z.overwrite((text) => text.normalize('NFKC').replace(SEPARATOR_PATTERN, '')),
-    z.refine((digits) => digits === '' || isValid(digits)),
-  );
+function createNumberSchema(isValid: (digits: string) => boolean): z.ZodType<string> {
+  return z
+    .string()
+    .transform(removeSeparators)
+    .refine((digits) => digits === '' || isValid(digits));
 }
 
 /** Its output is the body of PATCH /me. */
 export const profileFormSchema = z.object({
-  fullName: createTextSchema(MAX_NAME_LENGTH).check(z.minLength(1)),
-  phone: createNumberSchema((digits) => parsePhone(digits) !== null).check(
-    z.overwrite((digits) => parsePhone(digits) ?? digits),
+  fullName: createTextSchema(MAX_NAME_LENGTH).refine((name) => name !== ''),
+  phone: createNumberSchema((digits) => parsePhone(digits) !== null).transform(
+    (digits) => parsePhone(digits) ?? digits,
   ),
   address: createTextSchema(MAX_ADDRESS_LENGTH),
   // The app never has the saved number, so null stands for it and is left out of the body.
-  taxRef: z.pipe(
-    z.nullable(createNumberSchema(isValidTaxRef)),
-    z.transform((digits) => digits ?? undefined),
-  ),
+  taxRef: createNumberSchema(isValidTaxRef)
+    .nullable()
+    .transform((digits) => digits ?? undefined),
   businessNumber: createNumberSchema(isValidBusinessNumber),
 });
 

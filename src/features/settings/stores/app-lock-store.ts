@@ -1,5 +1,5 @@
 import type { AppStateStatus } from 'react-native';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/src/device/services';

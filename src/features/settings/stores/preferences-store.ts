@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { SystemUi } from '@/src/device/system-ui';

@@ -1,5 +1,5 @@
 import type { Limit } from 'p-limit';
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { FileStorage } from '@/src/device/file-storage';
 import type { UserData } from '@/src/features/auth/lib/user-data';

@@ -1,14 +1,14 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 
 import type { Schemas } from '@/src/api/types';
 
-const optionalText = z.nullish(z.string());
+const optionalText = z.string().nullish();
 
 const documentSchema = z.object({
   id: z.string(),
   category: z.enum(['receipt', 'invoice', 'statement', 'other']),
   mimeType: z.enum(['application/pdf', 'image/jpeg', 'image/png', 'image/heic']),
-  pageCount: z.int(),
+  pageCount: z.number().int(),
   requestId: optionalText,
   fileName: optionalText,
   supplier: optionalText,
@@ -41,11 +41,11 @@ export const storedJobSchema = z.object({
   document: documentSchema,
   /** In page order, relative to the document directory. */
   filePaths: z.array(z.string()),
-  firstFileSha256: z.nullable(z.string()),
+  firstFileSha256: z.string().nullable(),
   /** Orders the queue. `queuedAt` cannot, because the phone's clock can move backwards. */
-  sequence: z.int(),
+  sequence: z.number().int(),
   queuedAt: z.string(),
-  attemptCount: z.int(),
+  attemptCount: z.number().int(),
   lastError: z.nullable(errorCodeSchema),
 });
 

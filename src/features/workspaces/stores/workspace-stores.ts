@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import { z } from 'zod/v3';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiClient } from '@/src/api/api-client';
@@ -32,7 +32,7 @@ export function createWorkspaceStores(api: ApiClient, storage: KeyValueStorage):
     formatVersion: 1,
     schema: z.object({
       firms: z.array(z.object({ id: z.string(), name: z.string() })),
-      selectedFirmId: z.nullable(z.string()),
+      selectedFirmId: z.string().nullable(),
     }),
   });
   const selection = createStore(() => ({ selectedFirmId: null as string | null }));
