@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import { expectAccessibleScreen } from './support/accessibility';
 import { harbourApi } from './support/accountant';
+import { captureFiles, sendDocument } from './support/capture';
+import { createPdf } from './support/capture-files';
 import { sendAccountantMessage, sendNumberedMessages } from './support/messages';
 import { test } from './support/test';
 
@@ -49,6 +51,22 @@ test('a message that failed offline arrives once after a tap', async ({
     path: { userId: client.userId },
   });
   expect(items).toMatchObject([{ body: 'Will do tonight.' }]);
+});
+
+test('an attached document opens from its message', async ({ page, client }) => {
+  await openMessages(page);
+  await captureFiles(page, 'Files', [createPdf('statement.pdf')]);
+  const document = await sendDocument(page, client.userId);
+  await page.getByRole('button', { name: 'Attach a document' }).click();
+  const pickerRow = page.getByRole('dialog').getByRole('button', { name: 'statement.pdf' });
+  await expect(pickerRow).toBeVisible();
+  await expectAccessibleScreen(page);
+  await pickerRow.click();
+  await sendMessage(page, 'Is this the right one?');
+
+  await page.getByRole('button', { name: 'statement.pdf' }).click();
+
+  await expect(page).toHaveURL(`/documents/${document.id}`);
 });
 
 test('older messages load without moving the visible ones', async ({ page, client }) => {
