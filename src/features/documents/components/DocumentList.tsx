@@ -23,7 +23,7 @@ import { EntryRow } from './EntryRow';
 import { GroupedRow } from './GroupedRow';
 import { OfflineListNote } from './OfflineListNote';
 
-// FlashList would otherwise hold the first row still, and add a new document above the screen.
+// FlashList would otherwise anchor the first row, and add a new document above the screen.
 const SCROLL_ANCHORING = { disabled: true };
 
 interface DocumentListProps {
@@ -91,7 +91,10 @@ export function DocumentList({
       refreshControl={
         <PullToRefresh onRefresh={() => Promise.all([refreshItems(), onRefresh?.()])} />
       }
-      onEndReached={() => void loadMoreItems()}
+      onEndReached={() => {
+        // FlashList can report the end after every render, which would repeat a failed request.
+        if (!loadMoreError) void loadMoreItems();
+      }}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"

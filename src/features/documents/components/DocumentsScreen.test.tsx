@@ -44,6 +44,21 @@ it('loads the list on Retry after a failure', async () => {
   expect(await screen.findByText('Coastal Fuel')).toBeOnTheScreen();
 });
 
+it('does not repeat a failed request for the next page', async () => {
+  app.server.setHandler('get', LIST_PATH, async ({ query }) => {
+    if (!query.cursor) return createPage(DOCUMENTS, 'next');
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    throw new HttpError(500, 'internal_error');
+  });
+  await openDocumentsTab();
+
+  for (let renderCount = 0; renderCount < 5; renderCount += 1) await advanceTime(200);
+
+  expect(app.server.getRequests('get', LIST_PATH).filter(({ query }) => query.cursor)).toHaveLength(
+    1,
+  );
+});
+
 describe('filters and export', () => {
   beforeEach(async () => {
     app.server.setHandler('get', LIST_PATH, () => createPage(DOCUMENTS));

@@ -7,7 +7,7 @@ import { Button } from '@/src/shared/ui/Button';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme/tokens';
 
-/** Takes the place of the uploaded documents when the app has not been able to load them. */
+/** Replaces the uploaded documents when the app has not been able to load them. */
 export function OfflineListNote({ onRetry }: { onRetry: () => Promise<void> }): ReactNode {
   const { t } = useTranslation();
   const retry = useAsyncAction(onRetry);

@@ -30,7 +30,6 @@ export function ResultSummary({
   const { fontScale } = useWindowDimensions();
   const Container = hasTotals ? Card : View;
 
-  if (!value && error) return null;
   return (
     <Container style={[styles.row, hasTotals ? styles.card : styles.countRow]}>
       <View
@@ -38,9 +37,9 @@ export function ResultSummary({
         style={[styles.figures, { flexBasis: MIN_FIGURES_WIDTH * fontScale }]}
       >
         {periodLabel !== null && <Text isBold>{periodLabel}</Text>}
-        {value ? (
+        {value || error ? (
           <Text variant="label" color="textMuted">
-            {t('documents.count', { count: value.count })}
+            {value ? t('documents.count', { count: value.count }) : t('documents.noSummary')}
           </Text>
         ) : (
           <Skeleton>

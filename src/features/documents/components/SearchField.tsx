@@ -18,13 +18,13 @@ interface SearchFieldProps {
 export function SearchField({ value, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForHint = width / fontScale >= MIN_WINDOW_WIDTH_FOR_HINT;
+  const isFullHintVisible = width / fontScale >= MIN_WINDOW_WIDTH_FOR_HINT;
 
   return (
     <TextField
       label={t('documents.search.label')}
       isLabelHidden
-      placeholder={t(hasRoomForHint ? 'documents.search.hint' : 'documents.search.shortHint')}
+      placeholder={t(isFullHintVisible ? 'documents.search.hint' : 'documents.search.shortHint')}
       leadingIcon="magnify"
       value={value}
       onChangeText={onChange}

@@ -29,13 +29,13 @@ export function ZoomableView({
   const isFollowingTouch = useSharedValue(false);
   const zoomStyle = useAnimatedStyle(() => {
     const { x, y, scale } = zoom.get();
-    const animate = (value: number): number =>
+    const animateValue = (value: number): number =>
       isFollowingTouch.get() ? value : withTiming(value, ANIMATION);
     return {
       transform: [
-        { translateX: animate(x) },
-        { translateY: animate(y) },
-        { scale: animate(scale) },
+        { translateX: animateValue(x) },
+        { translateY: animateValue(y) },
+        { scale: animateValue(scale) },
       ],
     };
   });

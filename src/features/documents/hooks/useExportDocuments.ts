@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useApi } from '@/src/api/api-context';
 import { useServices } from '@/src/device/services';
-import { useAuthStore } from '@/src/features/auth/hooks/useAuth';
 import type { DocumentFilters } from '@/src/features/documents/lib/document-filters';
 import { getExportFileName } from '@/src/features/documents/lib/file-names';
 import { showToast } from '@/src/shared/feedback/toast';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
+
+import { usePresentFile } from './usePresentFile';
 
 interface Firm {
   id: string;
@@ -22,8 +23,8 @@ interface ExportAction {
 export function useExportDocuments(): ExportAction {
   const { t } = useTranslation();
   const api = useApi();
-  const authStore = useAuthStore();
-  const { fileStorage, fileSharing } = useServices();
+  const shareFile = usePresentFile('shareFile');
+  const { fileStorage } = useServices();
 
   return useAsyncAction(
     async (firm: Firm, filters: DocumentFilters = {}) => {
@@ -33,9 +34,7 @@ export function useExportDocuments(): ExportAction {
       });
       const fileName = getExportFileName(firm.name, filters);
       const uri = await fileStorage.downloadToCache({ ...request, fileName });
-      // A long download can end after a sign-out, when someone else may hold the phone.
-      if (authStore.getState().session?.api !== api) return;
-      await fileSharing.shareFile(uri, 'application/zip');
+      await shareFile(uri, 'application/zip');
     },
     () => showToast('error', t('documents.exportFailed')),
   );

@@ -8,14 +8,17 @@ import { getPageRequest } from '@/src/features/documents/lib/file-requests';
 import { showToast } from '@/src/shared/feedback/toast';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 
+import { usePresentFile, type FileAction } from './usePresentFile';
+
 /** Passes a named copy of one page to the system's share sheet or viewer. */
 export function usePageFile(
   entry: DocumentEntry,
-  action: 'shareFile' | 'openInViewer',
+  action: FileAction,
 ): { run: (pageIndex: number) => void; isPending: boolean } {
   const { t } = useTranslation();
   const api = useApi();
-  const { fileStorage, fileSharing } = useServices();
+  const { fileStorage } = useServices();
+  const presentFile = usePresentFile(action);
   const { document, job } = entry;
 
   async function cachePage(pageIndex: number): Promise<string> {
@@ -30,7 +33,7 @@ export function usePageFile(
   }
 
   return useAsyncAction(
-    async (pageIndex: number) => fileSharing[action](await cachePage(pageIndex), document.mimeType),
+    async (pageIndex: number) => presentFile(await cachePage(pageIndex), document.mimeType),
     () =>
       showToast('error', t(job ? 'documents.files.openFailed' : 'documents.files.downloadFailed')),
   );

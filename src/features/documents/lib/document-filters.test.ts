@@ -38,8 +38,8 @@ it.each([
   expect(matchesFilters(entry, filters)).toBe(expectedResult);
 });
 
-it('uses the upload date of a document that has no date', () => {
-  const document = createDocument({ docDate: null, uploadedAt: '2027-01-02T09:00:00' });
+it('uses the Sydney upload date of a document that has no date', () => {
+  const document = createDocument({ docDate: null, uploadedAt: '2027-01-01T23:00:00+08:00' });
 
   const isMatch = matchesFilters(toUploadedEntry(document), {
     dateFrom: '2027-01-02',

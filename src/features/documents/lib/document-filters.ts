@@ -1,10 +1,15 @@
 import type { Schemas } from '@/src/api/types';
-import { toCalendarDate } from '@/src/shared/lib/calendar-date';
 import { foldText } from '@/src/shared/lib/fold-text';
 
 import type { DocumentEntry } from './document-entry';
 
 const AMOUNT_PATTERN = /^-?\$?[\d,.]*$/;
+const SYDNEY_DATE_FORMAT = new Intl.DateTimeFormat('en-AU', {
+  timeZone: 'Australia/Sydney',
+  year: 'numeric',
+  month: '2-digit',
+  day: '2-digit',
+});
 
 export interface DocumentFilters {
   category?: Schemas['DocumentCategory'];
@@ -32,7 +37,9 @@ export function matchesFilters(entry: DocumentEntry, filters: DocumentFilters): 
 }
 
 function getEffectiveDate({ document, sentAt }: DocumentEntry): string {
-  return document.docDate ?? toCalendarDate(new Date(sentAt));
+  return (
+    document.docDate ?? SYDNEY_DATE_FORMAT.format(new Date(sentAt)).split('/').reverse().join('-')
+  );
 }
 
 function matchesSearch({ document }: DocumentEntry, search: string): boolean {

@@ -10,6 +10,8 @@ import {
 } from '@/src/features/documents/lib/document-filters';
 import { createListStore, type ListStore } from '@/src/shared/lib/list-store';
 
+const MAX_SEARCH_LIST_COUNT = 20;
+
 interface CachedList {
   firmId: string;
   filters: DocumentFilters;
@@ -35,7 +37,13 @@ export function createDocumentLists(api: ApiClient): DocumentLists {
       api.get('/firms/{firmId}/documents', { path: { firmId }, query: { ...filters, cursor } }),
     );
     listsByKey.set(key, { firmId, filters, store });
+    evictOldSearchLists();
     return store;
+  }
+
+  function evictOldSearchLists(): void {
+    const searchLists = [...listsByKey].filter(([, { filters }]) => filters.search);
+    searchLists.slice(0, -MAX_SEARCH_LIST_COUNT).forEach(([key]) => listsByKey.delete(key));
   }
 
   return {
@@ -53,8 +61,8 @@ export function createDocumentLists(api: ApiClient): DocumentLists {
 
     findLoadedDocument: (documentId) =>
       [...listsByKey.values()]
-        .flatMap(({ store }) => store.getState().items)
-        .find(({ id }) => id === documentId),
+        .map(({ store }) => store.getState().items.find(({ id }) => id === documentId))
+        .find(Boolean),
   };
 }
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUploadJobs, useUploadQueue } from '@/src/features/uploads/hooks/useUploads';
+import { isPermanentError } from '@/src/features/uploads/lib/retry-policy';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
 import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
@@ -12,6 +13,7 @@ export function UnsentBanner({ firmId }: { firmId: string }): ReactNode {
   const { retryJob } = useUploadQueue();
   const isOffline = useIsOffline();
   const jobs = useUploadJobs().filter(({ firm }) => firm.id === firmId);
+  const isAwaitingNetwork = isOffline && !jobs.some(({ lastError }) => isPermanentError(lastError));
   const retryAllAction = {
     label: t('uploads.retryAll'),
     onPress: () => jobs.forEach(({ document }) => retryJob(document.id)),
@@ -22,7 +24,9 @@ export function UnsentBanner({ firmId }: { firmId: string }): ReactNode {
     <Banner
       tone="warning"
       icon={isOffline ? 'cloud-off-outline' : 'cloud-upload-outline'}
-      message={t(isOffline ? 'uploads.unsentOffline' : 'uploads.unsent', { count: jobs.length })}
+      message={t(isAwaitingNetwork ? 'uploads.unsentOffline' : 'uploads.unsent', {
+        count: jobs.length,
+      })}
       action={jobs.some(({ state }) => state === 'failed') ? retryAllAction : undefined}
     />
   );

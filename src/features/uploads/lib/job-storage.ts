@@ -17,7 +17,7 @@ export interface JobStorageDependencies {
   userData: UserData;
   fileStorage: FileStorage;
   clock: Clock;
-  /** Shared by all sessions, so that none takes files that another is still copying for orphans. */
+  /** Shared by all sessions, so that none treats files that another is still copying as orphans. */
   runExclusively: Limit;
 }
 
