@@ -19,6 +19,8 @@ logger = logging.getLogger(__name__)
 
 CHUNK_SIZE_BYTES = 256 * 1024
 MAX_CONCURRENT_S3_CALLS = 32
+# Each large put holds megabytes of buffers, and competes with the event loop for the GIL.
+MAX_CONCURRENT_S3_PUTS = 4
 S3_CLIENT_CONFIG = Config(
     connect_timeout=3,
     read_timeout=15,
@@ -50,19 +52,21 @@ class S3ObjectStorage:
         self._bucket = bucket
         # With its own limiter, a stalled S3 cannot occupy the threads that other work needs.
         self._thread_limiter = CapacityLimiter(MAX_CONCURRENT_S3_CALLS)
+        self._put_limiter = CapacityLimiter(MAX_CONCURRENT_S3_PUTS)
 
     async def put_object(self, key: str, file: IO[bytes], content_type: str) -> None:
         file.seek(0)
         # put_object streams the file, whereas upload_fileobj buffers its parts in memory.
-        await self._run_in_thread(
-            lambda: self._client.put_object(
-                Bucket=self._bucket,
-                Key=key,
-                Body=file,
-                ContentType=content_type,
-                ServerSideEncryption="AES256",
+        async with self._put_limiter:
+            await self._run_in_thread(
+                lambda: self._client.put_object(
+                    Bucket=self._bucket,
+                    Key=key,
+                    Body=file,
+                    ContentType=content_type,
+                    ServerSideEncryption="AES256",
+                )
             )
-        )
 
     async def open_object(self, key: str) -> AsyncIterator[bytes]:
         response = await self._run_in_thread(
@@ -80,16 +84,23 @@ class S3ObjectStorage:
         await self._run_in_thread(delete_listed_objects)
 
     async def check_availability(self) -> None:
-        await self._run_in_thread(lambda: self._client.head_bucket(Bucket=self._bucket))
+        # Abandoning the thread lets the readiness check time out before boto3 does.
+        await self._run_in_thread(
+            lambda: self._client.head_bucket(Bucket=self._bucket), abandon_on_cancel=True
+        )
 
     async def _read_chunks(self, body: StreamingBody) -> AsyncIterator[bytes]:
         with closing(body):
             while chunk := await self._run_in_thread(lambda: body.read(CHUNK_SIZE_BYTES)):
                 yield chunk
 
-    async def _run_in_thread(self, operation: Callable[[], ResultT]) -> ResultT:
+    async def _run_in_thread(
+        self, operation: Callable[[], ResultT], abandon_on_cancel: bool = False
+    ) -> ResultT:
         try:
-            return await to_thread.run_sync(operation, limiter=self._thread_limiter)
+            return await to_thread.run_sync(
+                operation, abandon_on_cancel=abandon_on_cancel, limiter=self._thread_limiter
+            )
         except (BotoCoreError, ClientError) as error:
             logger.warning("S3 call failed", extra={"reason": str(error)})
             raise ServiceUnavailableError("The object storage is unavailable") from error

@@ -1,10 +1,14 @@
+import asyncio
 import io
+import threading
+from types import SimpleNamespace
 from uuid import uuid4
 
 import boto3
 import pytest
 
 from paperbark.core.errors import ServiceUnavailableError
+from paperbark.core.storage import S3ObjectStorage
 from paperbark.production import create_storage, verify_bucket_region
 from tests.support.s3 import serve_s3
 from tests.support.settings import create_production_settings
@@ -105,3 +109,14 @@ def test_plain_http_endpoint_from_boto3s_own_variable_stops_start_up(s3_client, 
 
     with pytest.raises(SystemExit, match="AWS_ENDPOINT_URL"):
         create_storage(create_production_settings(s3_endpoint_url=None))
+
+
+async def test_availability_check_is_cancelled_without_waiting_for_s3():
+    response_event = threading.Event()
+    client = SimpleNamespace(head_bucket=lambda **_: response_event.wait())
+    check = asyncio.wait_for(S3ObjectStorage(client, "documents").check_availability(), 0.1)
+
+    finished_tasks, _ = await asyncio.wait([asyncio.create_task(check)], timeout=10)
+    response_event.set()
+
+    assert [type(task.exception()) for task in finished_tasks] == [TimeoutError]
