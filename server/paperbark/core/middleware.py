@@ -77,6 +77,7 @@ class BodyLimitMiddleware:
     def __init__(self, app: ASGIApp, get_max_body_bytes: Callable[[str], int]) -> None:
         self._app = app
         self._get_max_body_bytes = get_max_body_bytes
+        self._chunk_lock = asyncio.Lock()
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         if scope["type"] != "http":
@@ -105,6 +106,16 @@ class BodyLimitMiddleware:
             has_more_body = message.get("more_body", False)
             received_bytes += len(message.get("body", b""))
             check_size(received_bytes)
+            if has_more_body:
+                await self._throttle_chunk()
             return message
 
         await self._app(scope, receive_within_limits, send)
+
+    async def _throttle_chunk(self) -> None:
+        """Pass at most one chunk of all large bodies per event loop iteration.
+
+        Otherwise each step of a short request waits for a chunk of every upload to be parsed.
+        """
+        async with self._chunk_lock:
+            await asyncio.sleep(0)
