@@ -18,6 +18,7 @@ MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT", bound=ApiModel)
 PositionT = TypeVar("PositionT")
+SortKey = tuple[InstrumentedAttribute[datetime | None], InstrumentedAttribute[UUID]]
 
 # The bounds keep the conversion to UTC from overflowing on a forged cursor.
 _CursorTime = Annotated[AwareDatetime, Field(gt="1970-01-01T00:00Z", lt="9999-01-01T00:00Z")]
@@ -47,20 +48,24 @@ def decode_cursor(adapter: TypeAdapter[PositionT], cursor: str) -> PositionT:
         raise ValidationFailedError([field_error]) from error
 
 
+def restrict_to_page(statement: AnySelect, sort_key: SortKey, query: PageQuery) -> AnySelect:
+    """Select the page's rows, descending by sort_key, and the first row of the next page."""
+    if query.cursor:
+        position = decode_cursor(_TIME_POSITION_ADAPTER, query.cursor)
+        statement = statement.where(tuple_(*sort_key) < position)
+    return statement.order_by(*(column.desc() for column in sort_key)).limit(query.limit + 1)
+
+
 async def fetch_page(
     database: Database,
     item_type: type[ItemT],
     statement: AnySelect,
-    sort_key: tuple[InstrumentedAttribute[datetime | None], InstrumentedAttribute[UUID]],
+    sort_key: SortKey,
     query: PageQuery,
 ) -> Page[ItemT]:
     """Fetch one page, descending by sort_key, whose two columns are fields of item_type."""
     time_column, id_column = sort_key
-    if query.cursor:
-        position = decode_cursor(_TIME_POSITION_ADAPTER, query.cursor)
-        statement = statement.where(tuple_(time_column, id_column) < position)
-    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
-    items = await database.fetch_all(item_type, statement)
+    items = await database.fetch_all(item_type, restrict_to_page(statement, sort_key, query))
     if len(items) <= query.limit:
         return Page(items=items)
     last_item = items[query.limit - 1]

@@ -20,6 +20,7 @@ class DocumentRequest(Base):
         # The target of the foreign key that keeps a document and its request in one membership.
         UniqueConstraint("id", "membership_id"),
         Index(None, "membership_id", "created_at", "id"),
+        Index(None, "membership_id", "status", "created_at", "id"),
         Index(
             "ix_document_requests_reminder_pending",
             "membership_id",

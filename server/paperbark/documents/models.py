@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import (
     ARRAY,
     CheckConstraint,
+    Computed,
     ForeignKey,
     ForeignKeyConstraint,
     Index,
@@ -49,27 +50,22 @@ class Document(Base):
             "(uploaded_at IS NOT NULL) = (cardinality(uploaded_page_indexes) = page_count)",
             name="uploaded_has_all_pages",
         ),
-        # The last column lets a list skip other periods without reading the table.
-        Index(None, "membership_id", "uploaded_at", "id", "effective_date"),
-        Index(None, "membership_id", "category", "uploaded_at", "id"),
-        # Covers the summary, which then reads only this index.
+        # A client's rows are scattered over the table. This index holds them together, with every
+        # column that a search, a period filter or the summary reads.
         Index(
             None,
             "membership_id",
+            "uploaded_at",
+            "id",
             "effective_date",
-            postgresql_include=["uploaded_at", "category", "currency", "total", "gst_amount"],
+            postgresql_include=["category", "currency", "total", "gst_amount", "short_search_text"],
         ),
+        Index(None, "membership_id", "category", "uploaded_at", "id"),
+        Index(None, "membership_id", "effective_date"),
         Index(
             None, "request_id", "uploaded_at", "id", postgresql_where=text("request_id IS NOT NULL")
         ),
         Index(None, "last_attempt_at", postgresql_where=text("uploaded_at IS NULL")),
-        Index(
-            None,
-            "membership_id",
-            "search_text",
-            postgresql_using="gin",
-            postgresql_ops={"search_text": "gin_trgm_ops"},
-        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -95,6 +91,10 @@ class Document(Base):
     currency: Mapped[str]
     note: Mapped[str | None]
     search_text: Mapped[str]
+    # NULL where search_text does not fit in an index entry, which PostgreSQL limits to 2,704 bytes.
+    short_search_text: Mapped[str | None] = mapped_column(
+        Computed("CASE WHEN octet_length(search_text) <= 2000 THEN search_text END", persisted=True)
+    )
     # doc_date, or else the Sydney date of uploaded_at. Period filters compare this column.
     effective_date: Mapped[date | None]
     created_at: Mapped[datetime]

@@ -3,7 +3,8 @@
 import re
 import unicodedata
 
-from sqlalchemy import ColumnElement, or_
+from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy.orm import aliased
 
 from paperbark.documents.models import Document
 from paperbark.documents.schemas import DocumentCreate
@@ -12,6 +13,13 @@ from paperbark.documents.schemas import DocumentCreate
 _CHARACTER_FOLDS = str.maketrans("đøł", "dol", "'\u2018\u2019")
 _AMOUNT_PATTERN = re.compile(r"-?\$?[0-9][0-9,.]*")
 _DECIMAL_COMMA_PATTERN = re.compile(r",(?=[0-9]{1,2}$)")
+
+# The subquery runs only for a long text. Naming search_text directly would read the table for all.
+_SAME_DOCUMENT = aliased(Document)
+_SEARCH_TEXT = func.coalesce(
+    Document.short_search_text,
+    select(_SAME_DOCUMENT.search_text).where(_SAME_DOCUMENT.id == Document.id).scalar_subquery(),
+)
 
 
 def fold_text(text: str) -> str:
@@ -29,7 +37,7 @@ def build_search_text(document: DocumentCreate) -> str:
 def build_search_conditions(search: str) -> list[ColumnElement[bool]]:
     terms = [term for term in fold_text(search).split() if term != "$"]
     return [
-        or_(*(Document.search_text.contains(text, autoescape=True) for text in _expand_term(term)))
+        or_(*(_SEARCH_TEXT.contains(text, autoescape=True) for text in _expand_term(term)))
         for term in terms
     ]
 

@@ -43,3 +43,23 @@ async def test_blank_search_matches_everything(client, search):
     await client.upload_document()
 
     assert len(await client.workspace.list_items("/documents", search=search)) == 1
+
+
+async def test_search_finds_text_that_is_too_long_for_the_index(client):
+    # Distinct three-byte characters, so that PostgreSQL cannot compress the text.
+    long_text = "".join(chr(0x4E00 + index * 19) for index in range(990))
+    document = await client.upload_document(note=f"{long_text} ladder")
+    await client.upload_document(note=f"{long_text} drill")
+
+    document_ids = await client.workspace.list_values("/documents", "id", search="ladder")
+
+    assert document_ids == [document["id"]]
+
+
+async def test_search_results_continue_on_the_next_page(client):
+    for supplier in ("Fuel 1", "Cafe", "Fuel 2", "Fuel 3"):
+        await client.upload_document(supplier=supplier)
+
+    pages = await client.workspace.list_pages("/documents", "supplier", search="fuel", limit=2)
+
+    assert pages == [["Fuel 3", "Fuel 2"], ["Fuel 1"]]

@@ -29,8 +29,6 @@ async def describe_schema(url):
 async def create_schema_from_models(url):
     database = Database(url)
     async with database.engine.begin() as connection:
-        await connection.exec_driver_sql("CREATE EXTENSION pg_trgm")
-        await connection.exec_driver_sql("CREATE EXTENSION btree_gin")
         await connection.run_sync(Base.metadata.create_all)
     await database.aclose()
 

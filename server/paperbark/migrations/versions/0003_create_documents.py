@@ -8,9 +8,6 @@ down_revision = "0002"
 
 
 def upgrade() -> None:
-    # Both are trusted extensions, which the owner of the database may create.
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
-    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gin")
     op.create_table(
         "document_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -52,6 +49,11 @@ def upgrade() -> None:
         op.f("ix_document_requests_membership_id_created_at_id"),
         "document_requests",
         ["membership_id", "created_at", "id"],
+    )
+    op.create_index(
+        op.f("ix_document_requests_membership_id_status_created_at_id"),
+        "document_requests",
+        ["membership_id", "status", "created_at", "id"],
     )
     op.create_index(
         "ix_document_requests_reminder_pending",
@@ -112,6 +114,13 @@ def upgrade() -> None:
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "short_search_text",
+            sa.Text(),
+            sa.Computed(
+                "CASE WHEN octet_length(search_text) <= 2000 THEN search_text END", persisted=True
+            ),
+        ),
         sa.Column("effective_date", sa.Date(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -154,19 +163,12 @@ def upgrade() -> None:
         op.f("ix_documents_membership_id_effective_date"),
         "documents",
         ["membership_id", "effective_date"],
-        postgresql_include=["uploaded_at", "category", "currency", "total", "gst_amount"],
-    )
-    op.create_index(
-        op.f("ix_documents_membership_id_search_text"),
-        "documents",
-        ["membership_id", "search_text"],
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_documents_membership_id_uploaded_at_id_effective_date"),
         "documents",
         ["membership_id", "uploaded_at", "id", "effective_date"],
+        postgresql_include=["category", "currency", "total", "gst_amount", "short_search_text"],
     )
     op.create_index(
         op.f("ix_documents_request_id_uploaded_at_id"),
