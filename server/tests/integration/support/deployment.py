@@ -16,7 +16,12 @@ from cryptography.fernet import Fernet
 from tests.integration.support.processes import ApiProcess, Process
 from tests.integration.support.services import S3_REGION, Services
 
-UVICORN_OPTIONS = ("--timeout-keep-alive", "75", "--timeout-graceful-shutdown", "25")
+UVICORN_OPTIONS = (
+    "--timeout-keep-alive=75",
+    "--timeout-graceful-shutdown=25",
+    "--ws-max-size=262144",
+    "--ws-per-message-deflate=false",
+)
 
 
 @dataclass(frozen=True)
