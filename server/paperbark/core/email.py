@@ -15,6 +15,7 @@ from paperbark.core.settings import ProductionSettings
 logger = logging.getLogger(__name__)
 
 SMTP_TIMEOUT_SECONDS = 10
+_BAD_MAILBOX_REPLY_CODES = (501, 550, 551, 552, 553, 556)
 
 
 @dataclass(frozen=True)
@@ -50,7 +51,8 @@ class SmtpEmailSender:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            logger.warning("SMTP delivery failed", exc_info=True)
+            fields = {"reply_code": _get_reply_code(error)}
+            logger.warning("SMTP delivery failed", extra=fields, exc_info=True)
             if not _is_undeliverable_address(error):
                 raise ServiceUnavailableError("The email server is unavailable") from error
 
@@ -67,8 +69,16 @@ class SmtpEmailSender:
         return message
 
 
+def _get_reply_code(error: Exception) -> int | None:
+    if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
+        return error.recipients[0].code
+    return error.code if isinstance(error, aiosmtplib.SMTPResponseException) else None
+
+
 def _is_undeliverable_address(error: Exception) -> bool:
     if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
-        return all(refusal.code >= 500 for refusal in error.recipients)
+        [refusal] = error.recipients
+        # 5.7.x is a refusal of the sender, such as "relay denied", which affects every address.
+        return refusal.code in _BAD_MAILBOX_REPLY_CODES and not refusal.message.startswith("5.7.")
     # Raised for a non-ASCII address when the server lacks SMTPUTF8.
     return isinstance(error, aiosmtplib.SMTPNotSupported)

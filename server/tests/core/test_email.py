@@ -127,3 +127,11 @@ async def test_unknown_recipient_is_not_reported_to_the_caller(sender, handler):
     await sender.send_email(EMAIL)
 
     assert handler.envelopes == []
+
+
+@pytest.mark.parametrize("reply", ["530 Authentication required", "550 5.7.1 Relaying denied"])
+async def test_refused_sender_is_reported_as_unavailable(sender, handler, reply):
+    handler.recipient_reply = reply
+
+    with pytest.raises(ServiceUnavailableError):
+        await sender.send_email(EMAIL)
