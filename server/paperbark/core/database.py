@@ -26,6 +26,7 @@ from paperbark.core.errors import ServiceUnavailableError
 logger = logging.getLogger(__name__)
 
 CONNECT_TIMEOUT_SECONDS = 5
+COMMAND_CONNECT_TIMEOUT_SECONDS = 30
 POOL_TIMEOUT_SECONDS = 10
 STATEMENT_TIMEOUT_SECONDS = 15
 CONNECTION_LIFETIME_SECONDS = 300
@@ -106,7 +107,9 @@ class Database:
 async def connect_or_exit(url: str, database_name: str | None = None) -> "asyncpg.Connection[Any]":
     """Connect on behalf of a command, or exit with one line that names DATABASE_URL."""
     try:
-        return await asyncpg.connect(url, database=database_name, timeout=CONNECT_TIMEOUT_SECONDS)
+        return await asyncpg.connect(
+            url, database=database_name, timeout=COMMAND_CONNECT_TIMEOUT_SECONDS
+        )
     except (OSError, ValueError, asyncpg.PostgresError) as error:
         reason = " ".join(str(error).split()) or type(error).__name__
         raise SystemExit(f"Cannot connect to PostgreSQL at DATABASE_URL: {reason}") from None
