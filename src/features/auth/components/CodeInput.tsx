@@ -42,7 +42,6 @@ export function CodeInput({ code, isInvalid, onChange }: CodeInputProps): ReactN
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.input}

@@ -59,8 +59,11 @@ export function createCredentialStorage(
       await sessionTable.writeRecord(USER_RECORD_ID, user);
     },
     removeCredentials: async () => {
-      await sessionTable.removeRecord(USER_RECORD_ID);
-      await secureStorage.removeItem(TOKEN_KEY);
+      // Either removal ends the session, so one is not skipped when the other fails.
+      await Promise.allSettled([
+        sessionTable.removeRecord(USER_RECORD_ID),
+        secureStorage.removeItem(TOKEN_KEY),
+      ]);
     },
   };
 }

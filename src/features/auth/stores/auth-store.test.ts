@@ -19,12 +19,12 @@ beforeEach(() => {
   store = createAuthStore(services, AsyncStorage);
 });
 
-async function signIn(userId = TEST_USER.id) {
+async function signIn(userId = TEST_USER.id, email = `${userId}@example.com`) {
   server.setHandler('post', '/auth/verify', () => ({
     token: `token-${userId}`,
     user: { ...TEST_USER, id: userId },
   }));
-  await store.getState().verifyCode(TEST_USER.email, '482913', 'en-AU');
+  await store.getState().verifyCode(email, '482913', 'en-AU');
   return store.getState().session as Session;
 }
 
@@ -87,7 +87,37 @@ describe('restoreSession', () => {
   });
 });
 
+describe('verifyCode', () => {
+  it("removes a deleted account's files when its address signs in as a new user", async () => {
+    const { email } = await signInWithUnsentWork();
+    await store.getState().signOut();
+
+    await signIn('user-2', email);
+
+    expect(services.fileStorage.listAllPaths()).toEqual([]);
+  });
+
+  it("keeps another address's files", async () => {
+    await signInWithUnsentWork();
+    await store.getState().signOut();
+
+    await signIn('user-2');
+
+    expect(services.fileStorage.listAllPaths()).toHaveLength(1);
+  });
+});
+
 describe('signOut', () => {
+  it('leaves no pending share for the next user', async () => {
+    await signIn();
+    const uri = services.fileStorage.addTemporaryFile('invoice');
+    services.fileSharing.emitIncomingFiles([{ uri, name: 'invoice.pdf' }]);
+
+    await store.getState().signOut();
+
+    expect(await services.fileSharing.getIncomingFiles()).toEqual([]);
+  });
+
   it('revokes the session on the server', async () => {
     await signIn();
 

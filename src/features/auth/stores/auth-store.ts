@@ -7,7 +7,7 @@ import {
   createCredentialStorage,
   type Credentials,
 } from '@/src/features/auth/lib/credential-storage';
-import { openUserData, type UserData } from '@/src/features/auth/lib/user-data';
+import { openUserData, registerAccount, type UserData } from '@/src/features/auth/lib/user-data';
 import type { Language } from '@/src/i18n/languages';
 import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
 
@@ -17,6 +17,8 @@ export interface Session extends Credentials {
   /** False when the user has just entered a code. */
   isRestored: boolean;
 }
+
+type SessionEndReason = 'signed_out' | 'expired' | 'account_deleted';
 
 export interface AuthState {
   isRestoring: boolean;
@@ -36,7 +38,7 @@ export function createAuthStore(
   services: Services,
   appStorage: KeyValueStorage,
 ): StoreApi<AuthState> {
-  const { apiUrl, fileStorage, notifier, secureStorage } = services;
+  const { apiUrl, fileSharing, fileStorage, notifier, secureStorage } = services;
   const anonymousApi = createApiClient(apiUrl);
   const credentialStorage = createCredentialStorage(appStorage, secureStorage);
   // A restore must not read credentials that a sign-out or sign-in is still changing.
@@ -52,25 +54,27 @@ export function createAuthStore(
       };
       session.api.subscribeToErrors((error) => {
         if (error.status !== 401) return;
-        void endSession(session, { isAccountDeleted: error.code === 'account_deleted' });
+        void endSession(session, error.code === 'account_deleted' ? error.code : 'expired');
       });
       set({ session, codeRequest: null });
     }
 
-    async function endSession(session: Session, { isAccountDeleted = false } = {}): Promise<void> {
+    async function endSession(session: Session, reason: SessionEndReason): Promise<void> {
       // A late response of an earlier session must not end the current one.
       const isCurrentSession = get().session === session;
       if (isCurrentSession) set({ session: null });
 
       await runExclusively(async () => {
         // The token goes last: after an interruption, its next 401 repeats the deletion.
-        if (isAccountDeleted) await session.userData.deleteAll();
+        if (reason === 'account_deleted') await session.userData.deleteAll();
         if (!isCurrentSession) return;
         await Promise.allSettled([
           credentialStorage.removeCredentials(),
           fileStorage.clearCache(),
           notifier.clearNotifications(),
         ]);
+        // A share that launched the app into an expired session waits for the sign-in.
+        if (reason !== 'expired') fileSharing.clearIncomingFiles();
       });
     }
 
@@ -99,6 +103,7 @@ export function createAuthStore(
         });
         const credentials = { userId: user.id, email, token };
         await runExclusively(async () => {
+          await registerAccount(credentials, appStorage, fileStorage);
           await credentialStorage.writeCredentials(credentials);
           startSession(credentials, false);
         });
@@ -108,14 +113,17 @@ export function createAuthStore(
         const { session } = get();
         if (!session) return;
         // Without a network the token is only removed from the phone, and expires on the server.
-        await Promise.allSettled([session.api.delete('/auth/session'), endSession(session)]);
+        await Promise.allSettled([
+          session.api.delete('/auth/session'),
+          endSession(session, 'signed_out'),
+        ]);
       },
 
       deleteAccount: async () => {
         const { session } = get();
         if (!session) return;
         await session.api.delete('/me');
-        await endSession(session, { isAccountDeleted: true });
+        await endSession(session, 'account_deleted');
       },
     };
   });
