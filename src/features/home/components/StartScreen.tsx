@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/src/features/auth/hooks/useSession';
+import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
 import { InvitationSkeleton } from '@/src/features/workspaces/components/InvitationSkeleton';
 import { InvitationsScreen } from '@/src/features/workspaces/components/InvitationsScreen';
 import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
@@ -26,11 +27,12 @@ export function StartScreen(): ReactNode {
 
   // A launch never waits for the network, so that Capture is available at once.
   if (hasWorkspace && isRestored) return <Redirect href="/requests" />;
-  if (hasPendingInvitation) return <InvitationsScreen />;
+  if (hasPendingInvitation) return <InvitationsScreen notice={<RemovedWorkspaceNotice />} />;
   if (hasWorkspace && (isLoaded || error)) return <Redirect href="/requests" />;
   if (isLoaded) return <NoWorkspaceScreen refreshError={error} />;
   return (
     <Screen header={<ScreenHeader leadingButton="none" action={<SettingsButton />} />}>
+      <RemovedWorkspaceNotice />
       {error ? (
         <RetryBanner error={error} onRetry={() => void refreshLists()} />
       ) : (
