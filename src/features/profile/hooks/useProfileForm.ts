@@ -38,12 +38,16 @@ export function useProfileForm(profile: Profile): ProfileFormState {
     defaultValues: toProfileFormValues(profile),
     mode: 'onTouched',
   });
-  const { isDirty } = useFormState({ control });
+  const { isDirty, dirtyFields } = useFormState({ control });
 
   async function saveProfile(values: ProfileFormOutput): Promise<void> {
     Keyboard.dismiss();
+    // An unedited field may have been changed on another phone since this form opened.
+    const changes = Object.fromEntries(
+      Object.entries(values).filter(([name]) => dirtyFields[name as ProfileFieldName]),
+    );
     try {
-      reset(toProfileFormValues(await updateProfile(values)));
+      reset(toProfileFormValues(await updateProfile(changes)));
       playHaptic('success');
       showToast('success', t('profile.saved'));
     } catch (error) {

@@ -35,7 +35,7 @@ function createNumberSchema(isValid: (digits: string) => boolean): z.ZodType<str
 
 /** Its output is the body of PATCH /me. */
 export const profileFormSchema = z.object({
-  fullName: createTextSchema(MAX_NAME_LENGTH).refine((name) => name !== ''),
+  fullName: createTextSchema(MAX_NAME_LENGTH).pipe(z.string().min(1)),
   phone: createNumberSchema((digits) => parsePhone(digits) !== null).transform(
     (digits) => parsePhone(digits) ?? digits,
   ),
