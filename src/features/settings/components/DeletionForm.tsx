@@ -30,7 +30,7 @@ export function DeletionForm({
 
   function handleChangeText(text: string): void {
     setConfirmationText(text);
-    // On a small phone the keyboard covers the buttons.
+    // On a small screen the keyboard covers the buttons.
     if (isDeletionConfirmed(text)) Keyboard.dismiss();
   }
 

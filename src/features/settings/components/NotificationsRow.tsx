@@ -23,14 +23,16 @@ export function NotificationsRow(): ReactNode {
   const permission = useSystemSetting(notifier.getPermission);
   const [requestedValue, setRequestedValue] = useState(false);
 
+  async function requestPermission(): Promise<void> {
+    await notifier.requestPermission();
+    permission.reload();
+  }
+
   const change = useAsyncAction(
     async (notificationsEnabled: boolean) => {
       setRequestedValue(notificationsEnabled);
-      if (notificationsEnabled) {
-        // Reminders are scheduled when the profile changes, so the permission comes first.
-        await notifier.requestPermission();
-        permission.reload();
-      }
+      // Reminders are scheduled when the profile changes, so the permission comes first.
+      if (notificationsEnabled) await requestPermission();
       await updateProfile({ notificationsEnabled });
     },
     (error) => showToast('error', getErrorMessage(error, t)),
@@ -55,19 +57,23 @@ export function NotificationsRow(): ReactNode {
   if (!profile) return <ListRow {...rowProps} trailing={<Spinner />} />;
 
   const isOn = change.isPending ? requestedValue : profile.notificationsEnabled;
+  const permissionAction =
+    permission.value === 'denied'
+      ? {
+          label: t('settings.notifications.openSettings'),
+          onPress: () => void systemUi.openAppSettings(),
+        }
+      : { label: t('settings.notifications.allow'), onPress: () => void requestPermission() };
   return (
     <>
       <SwitchRow {...rowProps} isOn={isOn} onChange={change.run} />
-      {isOn && permission.value === 'denied' && (
+      {isOn && permission.value && permission.value !== 'granted' && (
         <View style={styles.banner}>
           <Banner
             tone="warning"
             icon="bell-off-outline"
             message={t('settings.notifications.blocked')}
-            action={{
-              label: t('settings.notifications.openSettings'),
-              onPress: () => void systemUi.openAppSettings(),
-            }}
+            action={permissionAction}
           />
         </View>
       )}
