@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { Touchable } from '@/src/shared/ui/Touchable';
@@ -20,9 +21,10 @@ interface BannerProps {
 export function Banner({ message, icon, tone, action }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  useAnnouncement(message);
 
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
         <Icon name={icon} size={20} color={tone} />
         <Text variant="label" color={tone} style={styles.message}>

@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { useIsAppLocked } from '@/src/shared/hooks/useIsAppLocked';
 import { durationsMs } from '@/src/theme/tokens';
 
 import { useSetOpenSheetCount } from './SheetHost';
@@ -12,11 +13,13 @@ export function Sheet(props: SheetProps): ReactNode {
   const { isOpen, onClose } = props;
   // The portal host renders all sheets as one array, and gives them no keys.
   const panelKey = useId();
+  const isAppLocked = useIsAppLocked();
   const setOpenSheetCount = useSetOpenSheetCount();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
 
   const handleBackPress = useEffectEvent(() => {
+    if (isAppLocked) return false;
     onClose();
     return true;
   });

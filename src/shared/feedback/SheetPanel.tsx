@@ -79,6 +79,10 @@ export function SheetPanel({
         backgroundComponent={Background}
         handleComponent={Handle}
         onClose={isOpen ? onClose : undefined}
+        onAnimate={(_fromIndex, toIndex) => {
+          // The library skips onClose when a layout change interrupts the closing animation.
+          if (isOpen && toIndex === -1) onClose();
+        }}
       >
         <IsInSheetContext value>
           {isFullHeight ? (

@@ -1,15 +1,14 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme/tokens';
 
 /** Shows an inline error and announces it to screen readers. Renders nothing without one. */
 export function ErrorText({ message }: { message: string | null | undefined }): ReactNode {
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -10,14 +10,12 @@ import { BAR_MAX_FONT_SCALE, spacing } from '@/src/theme/tokens';
 interface ScreenHeaderProps {
   title?: string;
   leadingButton?: 'back' | 'close' | 'none';
-  onLeadingPress?: () => void;
   action?: ReactNode;
 }
 
 export function ScreenHeader({
   title,
   leadingButton = 'back',
-  onLeadingPress = navigateBack,
   action,
 }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function ScreenHeader({
         <IconButton
           icon={leadingButton === 'back' ? 'arrow-left' : 'close'}
           label={t(`common.${leadingButton}`)}
-          onPress={onLeadingPress}
+          onPress={navigateBack}
         />
       )}
       <View style={styles.title}>
