@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -21,6 +22,7 @@ export default function RootLayout(): ReactNode {
       value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       <Stack screenOptions={{ headerShown: false, animation: 'fade' }}>
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(app)" />

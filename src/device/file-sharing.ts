@@ -1,7 +1,8 @@
 import { File } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
+import * as Linking from 'expo-linking';
 import * as Sharing from 'expo-sharing';
-import { AppState, Linking, Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import type { PickedFile } from './file-picker';
 import { trackSystemScreen } from './system-screens';

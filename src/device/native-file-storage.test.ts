@@ -5,7 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { StorageFullError } from './file-storage';
-import { nativeFileStorage as storage } from './native-file-storage';
+import { deleteTemporaryFiles, nativeFileStorage as storage } from './native-file-storage';
 
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
@@ -189,6 +189,14 @@ describe('cache', () => {
     await storage.clearCache();
 
     expect(new File(uri).exists).toBe(false);
+  });
+
+  it('keeps a pending camera photo when temporary files are deleted', async () => {
+    const pendingPhoto = writeCacheFile('receipt', 'ImagePicker/photo.jpg');
+
+    await deleteTemporaryFiles();
+
+    expect(pendingPhoto.exists).toBe(true);
   });
 
   it('deletes cached thumbnails when cleared', async () => {

@@ -16,12 +16,9 @@ declare global {
 
 const APP_CACHE_DIRECTORY = 'Paperbark';
 // The rest of the cache holds fonts and pending incoming shares, which must outlive a sign-out.
-const USER_CACHE_DIRECTORIES = [
-  APP_CACHE_DIRECTORY,
-  'DocumentPicker',
-  'ImageManipulator',
-  'ImagePicker',
-];
+const TEMPORARY_DIRECTORIES = [APP_CACHE_DIRECTORY, 'DocumentPicker', 'ImageManipulator'];
+// After a restart, this can hold the only copy of a photo that has not been imported yet.
+const IMAGE_PICKER_DIRECTORY = 'ImagePicker';
 
 /** Turns the exception of a synchronous expo-file-system call into a rejection. */
 function runAsync<Result>(operation: () => Result): Promise<Result> {
@@ -40,6 +37,15 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) {
     entry.delete();
   }
+}
+
+/** Deletes downloads, exports and intermediate images. */
+export function deleteTemporaryFiles(): Promise<void> {
+  return runAsync(() => {
+    for (const directoryName of TEMPORARY_DIRECTORIES) {
+      deleteIfPresent(new Directory(Paths.cache, directoryName));
+    }
+  });
 }
 
 /** Gives each file its own directory, so that equal names do not collide. */
@@ -128,9 +134,8 @@ export const nativeFileStorage: FileStorage = {
   copyToCache: async (sourceUri, fileName) => (await createCacheCopy(sourceUri, fileName)).uri,
 
   async clearCache() {
-    for (const directoryName of USER_CACHE_DIRECTORIES) {
-      deleteIfPresent(new Directory(Paths.cache, directoryName));
-    }
+    await deleteTemporaryFiles();
+    deleteIfPresent(new Directory(Paths.cache, IMAGE_PICKER_DIRECTORY));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
