@@ -1,6 +1,7 @@
 """Periodic jobs. Each selects its work from PostgreSQL, so a lost or repeated run is harmless."""
 
 import asyncio
+import logging
 import ssl
 from collections.abc import Awaitable, Callable
 from contextlib import aclosing
@@ -17,6 +18,8 @@ from paperbark.core.storage import ObjectStorage
 from paperbark.notifications.reminders import send_reminder_emails
 from paperbark.retention.incomplete_documents import delete_incomplete_documents
 from paperbark.retention.purge import purge_expired_records
+
+logger = logging.getLogger(__name__)
 
 BROKER_TIMEOUT_SECONDS = 10
 # Jobs scan whole tables, which the API never does.
@@ -50,7 +53,12 @@ def create_celery_app(
 
     def schedule_job(name: str, interval_seconds: int, job: Job) -> None:
         def run_task() -> int:
-            return asyncio.run(run_job(job))
+            try:
+                return asyncio.run(run_job(job))
+            except Exception:
+                logger.exception("Job failed", extra={"job": name})
+                # Celery logs the message of every chained exception, and some quote personal data.
+                raise RuntimeError(f"Job {name} failed") from None
 
         app.task(name=name, shared=False)(run_task)
         # Expiry drops the runs that queued up while no worker was running.

@@ -1,6 +1,7 @@
 import asyncio
 import ssl
 
+from paperbark.core.logging import LogFormatter
 from paperbark.jobs import create_celery_app
 from tests.support.settings import create_production_settings
 
@@ -22,6 +23,24 @@ async def test_every_scheduled_task_runs_against_the_database(
         "purge_expired_records": 0,
         "send_reminder_emails": 1,
     }
+
+
+async def test_failed_task_is_logged_with_its_frames_and_without_its_message(
+    database_url, storage, email_sender, client, caplog, monkeypatch
+):
+    async def raise_value_error(email):
+        raise ValueError(email.to)
+
+    await client.create_request()
+    monkeypatch.setattr(email_sender, "send_email", raise_value_error)
+    settings = create_production_settings(database_url=database_url)
+    app = create_celery_app(settings, storage, email_sender)
+
+    await asyncio.to_thread(app.tasks["send_reminder_emails"].apply)
+
+    log_text = "\n".join(map(LogFormatter().format, caplog.records))
+    assert "raise_value_error" in log_text
+    assert client.email not in log_text
 
 
 def test_tls_broker_requires_a_valid_certificate(storage, email_sender):
