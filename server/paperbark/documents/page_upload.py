@@ -27,7 +27,7 @@ from paperbark.documents.file_inspection import InspectedFile, inspect_file
 from paperbark.documents.models import Document, DocumentPage, MimeType
 from paperbark.documents.schemas import DocumentResponse, PageUploadForm
 from paperbark.documents.thumbnails import ThumbnailResult, create_thumbnail
-from paperbark.memberships.service import lock_active_membership
+from paperbark.memberships.service import lock_membership, require_active_status
 
 # Reading a HEIC header loads the whole file, so the limit bounds memory.
 _inspection_limiter = CapacityLimiter(2)
@@ -118,19 +118,21 @@ async def _commit_page(
     """Record the page. The last one completes the document and fulfils its request."""
     target = upload.target
     async with context.database.begin() as session:
-        membership = await lock_active_membership(session, target.membership_id)
+        membership = await lock_membership(session, target.membership_id)
         document = await session.get(Document, target.document_id, with_for_update=True)
+        # Before the status check, so that the caller deletes objects that no cleanup would find.
         if document is None or document.storage_prefix != target.storage_prefix:
             raise NotFoundError("Document")
+        require_active_status(membership)
         if stored_page := await session.get(DocumentPage, (document.id, upload.page_index)):
             _require_equal_content(upload, stored_page.sha256)
             return
         _add_page(session, document, upload, thumbnail)
-        answered_request_id = document.request_id if document.uploaded_at else None
-        if answered_request_id:
-            await fulfil_open_request(session, answered_request_id)
-    if answered_request_id:
-        await publish_request_change(context, membership, answered_request_id)
+        changed_request_id = document.request_id if document.uploaded_at else None
+        if changed_request_id:
+            await fulfil_open_request(session, changed_request_id)
+    if changed_request_id:
+        await publish_request_change(context, membership, changed_request_id)
 
 
 def _add_page(

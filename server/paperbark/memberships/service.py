@@ -53,6 +53,10 @@ async def lock_membership(session: AsyncSession, membership_id: UUID) -> Members
 
 async def lock_active_membership(session: AsyncSession, membership_id: UUID) -> Membership:
     membership = await lock_membership(session, membership_id)
+    require_active_status(membership)
+    return membership
+
+
+def require_active_status(membership: Membership) -> None:
     if membership.status is not MembershipStatus.ACTIVE:
         raise MembershipRequiredError
-    return membership

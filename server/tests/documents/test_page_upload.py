@@ -2,6 +2,8 @@ import asyncio
 
 import pytest
 
+from paperbark.core.dates import get_current_time
+from paperbark.retention.incomplete_documents import delete_incomplete_documents
 from tests.support.api import get_error, get_invalid_fields
 from tests.support.files import JPEG, OTHER_JPEG, create_image
 from tests.support.server import list_stored_files, raise_unavailable
@@ -117,6 +119,21 @@ async def test_removal_during_an_upload_keeps_the_document_from_the_firm(client,
 
     assert get_error(response) == (403, "membership_required")
     assert await client.accountant.list_items("/documents") == []
+
+
+async def test_account_deletion_and_cleanup_during_an_upload_leave_no_object(
+    client, database, storage, run_before_put
+):
+    async def delete_account_and_run_cleanup():
+        await client.api.delete("/me")
+        await delete_incomplete_documents(database, storage, get_current_time())
+
+    document = await client.create_document()
+    run_before_put(delete_account_and_run_cleanup)
+
+    await client.upload_page(document)
+
+    assert list_stored_files(storage) == []
 
 
 async def test_no_database_connection_is_held_while_storing(client, database, run_before_put):
