@@ -7,7 +7,8 @@ from dev.emails import InMemoryEmailSender
 from dev.upload_faults import FaultMode, UploadFault
 from paperbark.core.email import Email
 from paperbark.core.errors import NotFoundError
-from paperbark.core.schemas import ApiModel, EmailAddress
+from paperbark.core.schemas import ApiModel
+from paperbark.users.schemas import EmailAddress
 
 
 class UploadFaultCreate(ApiModel):

@@ -3,8 +3,8 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from paperbark.core.locale import Locale
-from paperbark.core.schemas import ApiModel, EmailAddress, Sanitized
-from paperbark.users.schemas import UserResponse
+from paperbark.core.schemas import ApiModel, Sanitized
+from paperbark.users.schemas import EmailAddress, UserResponse
 from paperbark.users.validation import remove_number_separators
 
 

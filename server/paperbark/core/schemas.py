@@ -5,11 +5,9 @@ from decimal import Decimal
 from typing import Annotated, Any
 
 from pydantic import (
-    AfterValidator,
     BaseModel,
     BeforeValidator,
     ConfigDict,
-    EmailStr,
     Field,
     WithJsonSchema,
 )
@@ -56,7 +54,6 @@ def sanitize_optional_text(value: object) -> object:
 Sanitized = BeforeValidator(sanitize_text)
 SanitizedOrNone = BeforeValidator(sanitize_optional_text)
 
-EmailAddress = Annotated[EmailStr, Sanitized, AfterValidator(str.lower)]
 Money = Annotated[
     Decimal,
     WithJsonSchema(

@@ -4,10 +4,10 @@ from uuid import UUID
 from pydantic import Field
 
 from paperbark.core.locale import Locale
-from paperbark.core.schemas import ApiModel, EmailAddress
+from paperbark.core.schemas import ApiModel
 from paperbark.firms.schemas import FirmResponse
 from paperbark.invitations.models import InvitationStatus
-from paperbark.users.schemas import FullName
+from paperbark.users.schemas import EmailAddress, FullName
 
 
 class InvitationCreate(ApiModel):

@@ -2,16 +2,20 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from paperbark.core.locale import DEFAULT_LOCALE, Locale
 from paperbark.core.schemas import ApiModel, PatchModel, Sanitized, SanitizedOrNone
 from paperbark.users.validation import (
     normalize_business_number,
+    normalize_email_characters,
     normalize_phone,
     normalize_tax_ref,
 )
 
+EmailAddress = Annotated[
+    EmailStr, Sanitized, BeforeValidator(normalize_email_characters), AfterValidator(str.lower)
+]
 FullName = Annotated[str, Field(min_length=1, max_length=100), Sanitized]
 TypedNumber = Annotated[str, Field(max_length=40)]
 Phone = Annotated[TypedNumber, AfterValidator(normalize_phone)]

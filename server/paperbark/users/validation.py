@@ -1,4 +1,4 @@
-"""Normalises phone numbers, tax file references and business numbers as people type them."""
+"""Normalises email addresses, and phone, tax file and business numbers, as people type them."""
 
 import re
 import unicodedata
@@ -9,8 +9,22 @@ from pydantic_core import PydanticCustomError
 
 # Whitespace, parentheses, dashes, and the invisible marks that come with a copied contact.
 _SEPARATOR_PATTERN = re.compile(r"[\s()\-\u2010-\u2015\u200b-\u200f\u202a-\u202e]")
+_STRAIGHT_APOSTROPHES = str.maketrans("\u2018\u2019", "''")
+# Well above the 254 characters of the longest valid address.
+_MAX_TYPED_EMAIL_LENGTH = 1000
 _TAX_REF_WEIGHTS_BY_LENGTH = {8: (10, 7, 8, 4, 6, 3, 5, 1), 9: (1, 4, 3, 7, 5, 8, 6, 9, 10)}
 _BUSINESS_NUMBER_WEIGHTS = (10, 1, 3, 5, 7, 9, 11, 13, 15, 17, 19)
+
+
+def normalize_email_characters(value: object) -> object:
+    """Remove invisible marks, and convert curly apostrophes and full-width letters to ASCII.
+
+    The last two are valid in an address, which would then name a mailbox that does not exist.
+    """
+    if not isinstance(value, str) or len(value) > _MAX_TYPED_EMAIL_LENGTH:
+        return value
+    visible_text = "".join(char for char in value if unicodedata.category(char) != "Cf")
+    return unicodedata.normalize("NFKC", visible_text).translate(_STRAIGHT_APOSTROPHES)
 
 
 def remove_number_separators(text: str) -> str:

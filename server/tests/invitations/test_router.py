@@ -22,6 +22,24 @@ async def test_invitation_sent_before_first_sign_in_is_listed_ignoring_case(acco
     assert (invitation["firm"]["name"], invitation["status"]) == ("Harbour Accounting", "pending")
 
 
+@pytest.mark.parametrize(
+    "typed_email",
+    [
+        pytest.param("O\u2019Brien@example.com", id="curly-apostrophe"),
+        pytest.param("\uff4f'brien\uff20example.com", id="full-width"),
+        pytest.param("\u202ao'brien@example.com \u202c\u200b", id="invisible-marks"),
+    ],
+)
+async def test_invitation_to_a_pasted_address_is_listed_for_the_plain_address(
+    accounts, firm, typed_email
+):
+    user = await accounts.sign_in("o'brien@example.com")
+
+    await firm.invite_client(typed_email)
+
+    assert await user.api.list_values("/invitations", "email") == [user.email]
+
+
 async def test_invitation_for_another_address_is_not_listed(firm, user):
     await firm.invite_client(create_email_address())
 
