@@ -49,8 +49,10 @@ async def test_summary_has_one_byte_order_mark_for_excel(client):
     assert summary.rfind(codecs.BOM_UTF8) == 0
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+61 2 5550", "-2+3", "@SUM(A1)"])
-async def test_text_that_starts_like_a_formula_stays_text(client, text):
+@pytest.mark.parametrize(
+    "text", ["=A1", "+A1", "-A1", "@SUM(A1)", "\uff1dA1", "00123", "7-11", "1/2"]
+)
+async def test_text_that_resembles_a_formula_number_or_date_stays_text(client, text):
     request = await client.create_request(text)
     await client.upload_document(
         supplier=text, note=f"\t{text}", fileName=text, requestId=request["id"]
@@ -60,6 +62,16 @@ async def test_text_that_starts_like_a_formula_stays_text(client, text):
 
     text_columns = ("Supplier", "Note", "Request", "Original file name")
     assert {row[column] for column in text_columns} == {f"'{text}"}
+
+
+@pytest.mark.parametrize(
+    ("business_number", "expected"),
+    [("51824753556", "51 824 753 556"), ("004085616", "'004085616")],
+)
+async def test_business_number_stays_text(client, business_number, expected):
+    await client.upload_document(supplierBusinessNumber=business_number)
+
+    assert read_summary(await download_export(client.workspace))[0]["Supplier ABN"] == expected
 
 
 async def test_refund_stays_a_number(client):

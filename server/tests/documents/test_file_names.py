@@ -12,6 +12,7 @@ from paperbark.documents.models import MimeType
         ("Coastal Fuel", "Coastal Fuel.pdf"),
         ("../../Tools\\Hire", "Tools Hire.pdf"),
         ('A: "B"\r\n<C>?', "A B C.pdf"),
+        ("Joe\x92s", "Joe s.pdf"),
         ("...", "document.pdf"),
         ("收" * 200, "收" * 60 + ".pdf"),
     ],
