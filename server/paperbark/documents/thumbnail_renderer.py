@@ -27,7 +27,10 @@ def render_image_thumbnail(content: IO[bytes]) -> bytes:
 
 
 def render_pdf_thumbnail(content: IO[bytes]) -> bytes:
-    page = pypdfium2.PdfDocument(content)[0]
+    document = pypdfium2.PdfDocument(content)
+    # Without this, the fields of a filled-in invoice template are drawn empty.
+    document.init_forms()
+    page = document[0]
     scale = PDF_THUMBNAIL_EDGE_PIXELS / max(page.get_size())
     return _encode_jpeg(page.render(scale=scale).to_pil())
 

@@ -1,7 +1,13 @@
 import pytest
 
 from tests.support.api import get_error
-from tests.support.files import JPEG, create_image, create_pdf, create_png_header
+from tests.support.files import (
+    JPEG,
+    create_image,
+    create_pdf,
+    create_png_header,
+    create_png_with_metadata,
+)
 from tests.support.server import list_stored_files, send_request_head
 
 MAX_FILE_BYTES = 26_214_400
@@ -14,6 +20,7 @@ MULTIPART_TYPE = "multipart/form-data; boundary=boundary"
         pytest.param(JPEG, "image/jpeg", id="jpeg"),
         pytest.param(create_image(comment=b"%PDF-1.7"), "image/jpeg", id="jpeg-mentioning-pdf"),
         pytest.param(create_image("PNG"), "image/png", id="png"),
+        pytest.param(create_png_with_metadata("x" * 2_000_000), "image/png", id="png-large-xmp"),
         pytest.param(create_image("HEIF"), "image/heic", id="heic"),
         pytest.param(create_pdf(), "application/pdf", id="pdf"),
         pytest.param(b"\xef\xbb\xbf\r\n" + create_pdf(), "application/pdf", id="pdf-after-bom"),
@@ -37,6 +44,7 @@ async def test_file_declared_as_jpeg_is_stored_unchanged_with_its_real_type(
         pytest.param(b"<html>Receipt</html>", (415, "unsupported_file_type"), id="html"),
         pytest.param(create_image("GIF"), (415, "unsupported_file_type"), id="gif"),
         pytest.param(JPEG[:10], (415, "unsupported_file_type"), id="jpeg-without-header"),
+        pytest.param(create_image("PNG")[:20], (415, "unsupported_file_type"), id="broken-png"),
         pytest.param(create_image("HEIF")[:40], (415, "unsupported_file_type"), id="broken-heic"),
         pytest.param(create_png_header(10_000, 6_001), (413, "image_too_large"), id="60.01-mp"),
         pytest.param(create_png_header(50_000, 50_000), (413, "image_too_large"), id="2500-mp"),

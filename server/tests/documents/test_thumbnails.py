@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image
 
 from paperbark.documents import thumbnails
-from tests.support.files import create_image, create_password_protected_pdf, create_pdf
+from tests.support.files import FORM_PDF, create_image, create_password_protected_pdf, create_pdf
 
 
 async def upload_and_get_thumbnail(client, content):
@@ -31,14 +31,29 @@ async def test_pdf_thumbnail_shows_the_first_page(client):
     assert (thumbnail.size, thumbnail.getpixel((450, 600))) == ((900, 1200), (0, 0, 0))
 
 
-async def test_thumbnail_is_upright_and_has_no_exif(client):
+async def test_pdf_thumbnail_shows_the_values_of_form_fields(client):
+    thumbnail = await upload_and_get_thumbnail(client, FORM_PDF)
+
+    darkest_value, _ = thumbnail.convert("L").getextrema()
+    assert darkest_value < 50
+
+
+async def test_thumbnail_is_upright(client):
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
-    exif[ExifTags.Base.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "S"}
 
     thumbnail = await upload_and_get_thumbnail(client, create_image(size=(60, 80), exif=exif))
 
-    assert (thumbnail.size, dict(thumbnail.getexif())) == ((80, 60), {})
+    assert thumbnail.size == (80, 60)
+
+
+async def test_thumbnail_has_no_exif(client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.GPSInfo] = {ExifTags.GPS.GPSLatitudeRef: "S"}
+
+    thumbnail = await upload_and_get_thumbnail(client, create_image(exif=exif))
+
+    assert dict(thumbnail.getexif()) == {}
 
 
 async def test_transparency_becomes_white(client):

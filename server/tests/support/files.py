@@ -4,7 +4,7 @@ import io
 import struct
 import zlib
 
-from PIL import Image
+from PIL import Image, PngImagePlugin
 from pillow_heif import register_heif_opener
 
 register_heif_opener()
@@ -38,5 +38,20 @@ def create_png_header(width, height):
     return png[:12] + header + struct.pack(">I", zlib.crc32(header)) + png[33:]
 
 
+def create_png_with_metadata(text):
+    metadata = PngImagePlugin.PngInfo()
+    metadata.add_itxt("XML:com.adobe.xmp", text, zip=True)
+    return create_image("PNG", pnginfo=metadata)
+
+
 JPEG = create_image()
 OTHER_JPEG = create_image(color="black")
+# A blank page whose only text is the value of a form field, as in a filled-in invoice template.
+FORM_PDF = b"""%PDF-1.7
+1 0 obj << /Type /Catalog /Pages 2 0 R /AcroForm << /Fields [4 0 R] >> >> endobj
+2 0 obj << /Type /Pages /Kids [3 0 R] /Count 1 >> endobj
+3 0 obj << /Type /Page /Parent 2 0 R /MediaBox [0 0 200 100] /Annots [4 0 R] >> endobj
+4 0 obj << /Type /Annot /Subtype /Widget /FT /Tx /T (total) /V (148.50) /F 4
+           /DA (/Helv 24 Tf 0 g) /Rect [10 10 190 90] >> endobj
+trailer << /Root 1 0 R >>
+"""
