@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import select, union, update
+from sqlalchemy import Select, func, select, union_all, update
 
 from paperbark.core.database import Database
 from paperbark.core.email import EmailSender
@@ -40,15 +40,9 @@ class _Claim:
 
 async def send_reminder_emails(database: Database, email_sender: EmailSender, now: datetime) -> int:
     """Return the number of emails sent."""
-    due_memberships = union(
-        select(DocumentRequest.membership_id).where(DocumentRequest.is_reminder_pending),
-        select(Message.membership_id).where(
-            Message.is_reminder_pending, Message.sent_at <= now - UNREAD_MESSAGE_DELAY
-        ),
-    )
     email_count = 0
     failure_count = 0
-    for membership_id in (await database.execute(due_memberships)).scalars():
+    for membership_id in (await database.execute(_select_due_membership_ids(now))).scalars():
         claim = await _claim_reminders(database, membership_id)
         try:
             email_count += await _send_reminder(database, email_sender, membership_id, claim)
@@ -59,6 +53,23 @@ async def send_reminder_emails(database: Database, email_sender: EmailSender, no
             if failure_count == MAX_CONSECUTIVE_FAILURES:
                 raise
     return email_count
+
+
+def _select_due_membership_ids(now: datetime) -> Select[UUID]:
+    """Newest first, so that addresses that every run defers come after those not yet tried."""
+    due_reminders = union_all(
+        select(DocumentRequest.membership_id, DocumentRequest.created_at).where(
+            DocumentRequest.is_reminder_pending
+        ),
+        select(Message.membership_id, Message.sent_at).where(
+            Message.is_reminder_pending, Message.sent_at <= now - UNREAD_MESSAGE_DELAY
+        ),
+    ).subquery()
+    return (
+        select(due_reminders.c.membership_id)
+        .group_by(due_reminders.c.membership_id)
+        .order_by(func.max(due_reminders.c.created_at).desc())
+    )
 
 
 async def _claim_reminders(database: Database, membership_id: UUID) -> _Claim:

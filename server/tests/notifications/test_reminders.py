@@ -5,7 +5,9 @@ import pytest
 
 from dev.emails import InMemoryEmailSender
 from paperbark.core.dates import get_current_time
+from paperbark.core.errors import ServiceUnavailableError
 from paperbark.messages.models import Message
+from paperbark.notifications import reminders
 from paperbark.notifications.reminders import send_reminder_emails
 from tests.support.database import backdate_column
 from tests.support.server import raise_unavailable
@@ -73,9 +75,14 @@ async def test_email_is_in_the_clients_language(client, reminder_sender, run_rem
     assert email.subject == "Harbour Accounting 给您发来了消息"
 
 
-async def test_read_and_own_messages_are_not_reported(client, run_reminders):
+async def test_read_message_is_not_reported(client, run_reminders):
     await client.accountant.send_message()
     await client.workspace.post("/messages/read", {"sequence": 1})
+
+    assert await run_reminders() == 0
+
+
+async def test_own_message_is_not_reported(client, run_reminders):
     await client.workspace.send_message()
 
     assert await run_reminders() == 0
@@ -119,3 +126,25 @@ async def test_email_is_sent_by_the_run_after_an_outage(client, reminder_sender,
 
     [email] = reminder_sender.list_emails(client.email)
     assert email.subject == "Harbour Accounting has asked for documents and sent you a message"
+
+
+async def test_deferred_addresses_do_not_block_a_new_reminder(
+    accounts, firm, client, reminder_sender, run_reminders, monkeypatch
+):
+    send_email = reminder_sender.send_email
+
+    async def defer_other_addresses(email):
+        if email.to != client.email:
+            raise ServiceUnavailableError("Injected deferral")
+        await send_email(email)
+
+    for _ in range(5):
+        await (await accounts.create_client(firm)).create_request()
+    await client.create_request()
+    monkeypatch.setattr(reminder_sender, "send_email", defer_other_addresses)
+    monkeypatch.setattr(reminders, "MAX_CONSECUTIVE_FAILURES", 1)
+
+    with pytest.raises(ServiceUnavailableError):
+        await run_reminders()
+
+    assert len(reminder_sender.list_emails(client.email)) == 1
