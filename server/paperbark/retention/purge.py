@@ -48,14 +48,28 @@ def _select_expired_batch(model: _RetainedModel, today: date) -> Select[UUID]:
 
 
 async def _purge_documents(database: Database, storage: ObjectStorage, today: date) -> int:
-    select_batch = _select_expired_batch(Document, today).add_columns(Document.storage_prefix)
+    select_batch = _select_expired_batch(Document, today)
     document_count = 0
-    while documents := (await database.execute(select_batch)).all():
-        for document in documents:
-            await storage.delete_objects(document.storage_prefix)
-            result = await database.execute(delete(Document).where(Document.id == document.id))
-            document_count += result.rowcount
+    while document_ids := (await database.execute(select_batch)).scalars().all():
+        for document_id in document_ids:
+            document_count += await _purge_document(database, storage, document_id, today)
     return document_count
+
+
+async def _purge_document(
+    database: Database, storage: ObjectStorage, document_id: UUID, today: date
+) -> int:
+    # Selected again, because the firm may have set a hold since the batch was read.
+    statement = (
+        _select_expired_batch(Document, today)
+        .add_columns(Document.storage_prefix)
+        .where(Document.id == document_id)
+    )
+    document = (await database.execute(statement)).first()
+    if document is None:
+        return 0
+    await storage.delete_objects(document.storage_prefix)
+    return (await database.execute(delete(Document).where(Document.id == document_id))).rowcount
 
 
 async def _purge_rows(

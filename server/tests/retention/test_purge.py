@@ -95,6 +95,25 @@ async def test_hold_postpones_the_purge_until_it_has_ended(client, run_purge, no
     assert await count_records(client) == [expected_count] * 3
 
 
+async def test_hold_set_during_a_purge_keeps_the_remaining_documents(
+    client, storage, run_purge, monkeypatch
+):
+    delete_objects = storage.delete_objects
+
+    async def delete_objects_and_set_hold(prefix):
+        await delete_objects(prefix)
+        await client.accountant.put("/retention-hold", {"retentionHoldUntil": "2099-01-01"})
+
+    await client.upload_document()
+    await client.upload_document()
+    await client.api.delete("/me")
+    monkeypatch.setattr(storage, "delete_objects", delete_objects_and_set_hold)
+
+    await run_purge(LONG_AFTER_RETENTION)
+
+    assert len(await client.accountant.list_items("/documents")) == 2
+
+
 async def test_hold_does_not_cover_another_firms_records(accounts, client, run_purge):
     held_client = await accounts.create_client(await accounts.create_firm(), client.email)
     await held_client.accountant.put("/retention-hold", {"retentionHoldUntil": "2099-01-01"})
