@@ -1,4 +1,4 @@
-"""Creates and drops databases on the developer's PostgreSQL server. The tests use this too."""
+"""Creates, empties and drops databases on the developer's PostgreSQL server, for tests too."""
 
 import os
 from collections.abc import AsyncIterator
@@ -7,10 +7,13 @@ from typing import Any
 from urllib.parse import unquote, urlsplit
 
 import asyncpg
+from sqlalchemy import text
 
-from paperbark.core.database import connect_or_exit
+from paperbark.core.database import Database, connect_or_exit
+from paperbark.core.models import Base
 
-DEFAULT_DATABASE_URL = "postgresql://localhost/paperbark_dev"
+# An IP address, because a name lookup counts toward the connection timeout.
+DEFAULT_DATABASE_URL = "postgresql://127.0.0.1/paperbark_dev"
 
 
 def get_database_url() -> str:
@@ -43,6 +46,11 @@ async def drop_database(url: str) -> None:
         await connection.execute(
             f"DROP DATABASE IF EXISTS {_quote_database_name(url)} WITH (FORCE)"
         )
+
+
+async def delete_all_rows(database: Database) -> None:
+    statements = [f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables)]
+    await database.execute(text(f"DO $$ BEGIN {' '.join(statements)} END $$"))
 
 
 @asynccontextmanager

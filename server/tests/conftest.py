@@ -5,12 +5,13 @@ from dataclasses import replace
 import pytest
 
 from dev.app import create_dev_services, create_dev_settings
+from dev.database import delete_all_rows
 from dev.emails import InMemoryEmailSender
 from dev.storage import FileSystemObjectStorage
 from paperbark.app import create_app
 from paperbark.migrations.runner import upgrade_database
 from tests.support.accounts import AccountFactory
-from tests.support.database import create_temporary_database, delete_all_rows
+from tests.support.database import create_temporary_database
 from tests.support.server import serve_app
 from tests.support.sockets import SocketClient
 

@@ -1,8 +1,9 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
+from dev.database import delete_all_rows
 from dev.seed.accounts import seed_accounts
 from dev.seed.documents import seed_document
 from dev.seed.messages import seed_conversation
@@ -13,11 +14,26 @@ from paperbark.document_requests.models import DocumentRequestStatus
 from paperbark.document_requests.schemas import DocumentRequestUpdate
 from paperbark.document_requests.service import update_request
 from paperbark.firms.models import Firm
+from paperbark.firms.service import create_firm
+
+# Seeding takes many transactions. This firm exists from before the first until after the last.
+MARKER_FIRM_NAME = "Seeding in progress"
 
 
 async def seed_empty_database(context: AppContext) -> None:
-    if (await context.database.execute(select(Firm.id).limit(1))).first():
+    """Seed a database that has no firms, or whose previous seeding was interrupted."""
+    database = context.database
+    firm_names = (await database.execute(select(Firm.name))).scalars().all()
+    if MARKER_FIRM_NAME in firm_names:
+        await delete_all_rows(database)
+    elif firm_names:
         return
+    marker_id = await create_firm(database, MARKER_FIRM_NAME)
+    await _seed_demo_data(context)
+    await database.execute(delete(Firm).where(Firm.id == marker_id))
+
+
+async def _seed_demo_data(context: AppContext) -> None:
     memberships = await seed_accounts(context)
     await _seed_harbour_workspace(context, memberships.harbour_id)
     await seed_requests(context, memberships.ridgeline_id, build_ridgeline_requests())

@@ -1,5 +1,11 @@
+import pytest
+
+from dev.seed import run
 from dev.seed.accounts import CLIENT_EMAIL
 from dev.seed.run import seed_empty_database
+from paperbark.core.errors import ServiceUnavailableError
+from tests.support.files import JPEG
+from tests.support.server import raise_unavailable
 
 
 async def test_seed_gives_the_demo_client_a_workspace_in_use(app, accounts):
@@ -13,9 +19,22 @@ async def test_seed_gives_the_demo_client_a_workspace_in_use(app, accounts):
     assert set(await workspace.list_values("/requests", "status")) == {"open", "fulfilled"}
 
 
-async def test_seed_leaves_a_database_with_data_alone(app, accounts):
+async def test_seed_skips_a_database_with_data(app, accounts):
     await accounts.create_firm()
 
     await seed_empty_database(app.state.context)
 
     assert await (await accounts.sign_in(CLIENT_EMAIL)).api.list_items("/memberships") == []
+
+
+async def test_interrupted_seed_restarts(app, accounts, monkeypatch):
+    monkeypatch.setattr("dev.seed.documents.render_files", lambda _purchase: [JPEG])
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(run, "seed_document", raise_unavailable)
+        with pytest.raises(ServiceUnavailableError):
+            await seed_empty_database(app.state.context)
+
+    await seed_empty_database(app.state.context)
+
+    demo_user = await accounts.sign_in(CLIENT_EMAIL)
+    assert await demo_user.api.list_values("/memberships", "unreadMessageCount") == [2, 0]

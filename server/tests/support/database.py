@@ -32,11 +32,6 @@ def create_temporary_database():
         asyncio.run(drop_database(url))
 
 
-async def delete_all_rows(database):
-    statements = [f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables)]
-    await database.execute(text(f"DO $$ BEGIN {' '.join(statements)} END $$"))
-
-
 async def backdate_column(database, column, **duration):
     """Move every value of a timestamp column into the past, as if that much time had passed."""
     await database.execute(update(column.class_).values({column: column - timedelta(**duration)}))
