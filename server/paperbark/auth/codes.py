@@ -34,7 +34,7 @@ async def send_sign_in_code(context: AppContext, email: str, locale: Locale) -> 
             build_sign_in_email(email, locale, code, CODE_LIFETIME_MINUTES)
         )
     except ServiceUnavailableError:
-        await _withdraw_unsent_code(context, email, code)
+        await _revoke_unsent_code(context, email, code)
         raise
 
 
@@ -95,14 +95,14 @@ async def _replace_code(context: AppContext, email: str, code: str) -> None:
             raise RateLimitedError((result.scalar_one() - now).total_seconds())
 
 
-async def _withdraw_unsent_code(context: AppContext, email: str, code: str) -> None:
-    """Uncount the request, so that retries during an outage do not lock the address out."""
+async def _revoke_unsent_code(context: AppContext, email: str, code: str) -> None:
+    """Decrement request_count, so that retries during an outage do not lock the address out."""
     await context.database.execute(
         update(SignInCode)
         .where(
             SignInCode.email_hash == hash_email(context.settings, email),
             SignInCode.code_hash == _hash_code(context.settings, email, code),
-            # A code that was guessed at stays counted, which keeps guesses per hour bounded.
+            # A code with failed attempts stays counted, which bounds the attempts per hour.
             SignInCode.attempt_count == 0,
         )
         .values(request_count=SignInCode.request_count - 1, expires_at=get_current_time())

@@ -25,7 +25,7 @@ def encode_session_token(settings: Settings, claims: SessionClaims, expires_at: 
 
 def decode_session_token(settings: Settings, token: str) -> SessionClaims:
     try:
-        # The session row decides expiry, so an old token still learns of its account's deletion.
+        # The session row decides expiry, so an expired token can still get account_deleted.
         payload = jwt.decode(
             token, _load_signing_key(settings), [_ALGORITHM], {"verify_exp": False}
         )

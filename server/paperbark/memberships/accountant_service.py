@@ -59,7 +59,7 @@ async def remove_membership(context: AppContext, membership_id: UUID) -> None:
         membership = await session.get_one(Membership, membership_id)
         # Accepting an invitation takes the same lock.
         user = await session.get_one(User, membership.user_id, with_for_update={"key_share": True})
-        # A spare pending invitation would let the removed client rejoin.
+        # A pending invitation would let the removed client rejoin.
         await session.execute(
             update(Invitation)
             .where(

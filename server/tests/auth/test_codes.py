@@ -133,7 +133,7 @@ async def test_address_limit_resets_after_an_hour(api, accounts, database, email
     assert (await api.post("/auth/code", {"email": email})).status_code == 204
 
 
-async def test_email_outage_does_not_use_up_the_address_limit(
+async def test_email_outage_does_not_count_toward_the_address_limit(
     api, email, email_sender, monkeypatch
 ):
     monkeypatch.setattr(email_sender, "send_email", raise_unavailable)

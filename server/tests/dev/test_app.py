@@ -76,7 +76,7 @@ async def test_count_of_zero_clears_the_fault(dev_client, set_fault):
     assert await get_create_status(dev_client.workspace) == 201
 
 
-async def test_fault_spares_other_users(dev_api, other_client, set_fault):
+async def test_fault_does_not_affect_other_users(dev_api, other_client, set_fault):
     await set_fault("server_error")
 
     assert await get_create_status(other_client.workspace.with_server(dev_api)) == 201

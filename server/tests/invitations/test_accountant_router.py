@@ -21,7 +21,7 @@ async def test_email_names_the_firm_and_links_to_the_public_url(user, invitation
     assert f"https://api.example.com/invite/{invitation['id']}" in email.body
 
 
-async def test_link_page_hands_over_to_the_app(api, invitation):
+async def test_link_page_has_the_apps_deep_link(api, invitation):
     response = await api.get(f"/invite/{invitation['id']}")
 
     assert f'href="paperbark://invitations/{invitation["id"]}"' in response.text

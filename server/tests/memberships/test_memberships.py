@@ -41,7 +41,7 @@ async def test_documents_stay_with_the_firm_after_removal(client):
     assert await client.accountant.list_values("/documents", "id") == [document["id"]]
 
 
-async def test_removal_revokes_a_spare_pending_invitation(firm, client):
+async def test_removal_revokes_a_pending_invitation(firm, client):
     await firm.invite_client(client.email)
 
     await client.accountant.delete("/membership")

@@ -64,7 +64,7 @@ async def test_job_that_outlives_the_cleanup_starts_again(client, document, run_
     assert replay["uploadedPageIndexes"] == []
 
 
-async def test_late_object_deletion_spares_the_restarted_upload(
+async def test_late_object_deletion_skips_the_restarted_upload(
     client, document, storage, run_cleanup
 ):
     with pytest.MonkeyPatch.context() as patch:

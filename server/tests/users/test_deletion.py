@@ -54,7 +54,7 @@ async def test_firm_identifies_the_client_only_by_its_own_display_name(client):
     assert (record["email"], record["profile"]) == (None, None)
 
 
-async def test_second_phone_learns_of_the_deletion(accounts, user):
+async def test_second_session_gets_account_deleted(accounts, user):
     second_phone = await accounts.sign_in(user.email)
 
     await user.api.delete("/me")
@@ -62,7 +62,7 @@ async def test_second_phone_learns_of_the_deletion(accounts, user):
     assert get_error(await second_phone.api.get("/me")) == (401, "account_deleted")
 
 
-async def test_expired_token_learns_of_the_deletion(accounts, user, monkeypatch):
+async def test_expired_token_gets_account_deleted(accounts, user, monkeypatch):
     monkeypatch.setattr(auth_service, "SESSION_LIFETIME", timedelta(days=-1))
     unused_phone = await accounts.sign_in(user.email)
 
