@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type FlatList } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View, type FlatList } from 'react-native';
 
 import { usePageFile } from '@/src/features/documents/hooks/usePageFile';
 import { useRouteDocument } from '@/src/features/documents/hooks/useRouteDocument';
@@ -49,6 +49,9 @@ function PageViewer({ entry, initialPageIndex }: PageViewerProps): ReactNode {
   function showPage(index: number): void {
     setIsZoomed(false);
     pagerRef.current?.scrollToIndex({ index, animated: false });
+    AccessibilityInfo.announceForAccessibility(
+      t('documents.pages.label', { pageNumber: index + 1 }),
+    );
   }
 
   const openButton = (
@@ -68,7 +71,7 @@ function PageViewer({ entry, initialPageIndex }: PageViewerProps): ReactNode {
         isDisabled={visiblePageIndex === 0}
         onPress={() => showPage(visiblePageIndex - 1)}
       />
-      <Text aria-live="polite" isBold>
+      <Text isBold>
         {t('documents.pages.position', { pageNumber: visiblePageIndex + 1, pageCount })}
       </Text>
       <IconButton

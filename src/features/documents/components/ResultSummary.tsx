@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/src/api/types';
 import type { SummaryResult } from '@/src/features/documents/hooks/useDocumentSummary';
@@ -29,17 +29,19 @@ export function ResultSummary({
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const Container = hasTotals ? Card : View;
+  const countText = value && t('documents.count', { count: value.count });
+
+  useEffect(() => {
+    if (hasTotals && countText) AccessibilityInfo.announceForAccessibility(countText);
+  }, [hasTotals, countText]);
 
   return (
     <Container style={[styles.row, hasTotals ? styles.card : styles.countRow]}>
-      <View
-        aria-live="polite"
-        style={[styles.figures, { flexBasis: MIN_FIGURES_WIDTH * fontScale }]}
-      >
+      <View style={[styles.figures, { flexBasis: MIN_FIGURES_WIDTH * fontScale }]}>
         {periodLabel !== null && <Text isBold>{periodLabel}</Text>}
         {value || error ? (
           <Text variant="label" color="textMuted">
-            {value ? t('documents.count', { count: value.count }) : t('documents.noSummary')}
+            {countText ?? t('documents.noSummary')}
           </Text>
         ) : (
           <Skeleton>

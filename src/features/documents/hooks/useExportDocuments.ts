@@ -33,8 +33,7 @@ export function useExportDocuments(): ExportAction {
         query: filters,
       });
       const fileName = getExportFileName(firm.name, filters);
-      const uri = await fileStorage.downloadToCache({ ...request, fileName });
-      await shareFile(uri, 'application/zip');
+      await shareFile(fileStorage.downloadToCache({ ...request, fileName }), 'application/zip');
     },
     () => showToast('error', t('documents.exportFailed')),
   );

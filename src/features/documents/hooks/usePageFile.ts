@@ -33,7 +33,7 @@ export function usePageFile(
   }
 
   return useAsyncAction(
-    async (pageIndex: number) => presentFile(await cachePage(pageIndex), document.mimeType),
+    (pageIndex: number) => presentFile(cachePage(pageIndex), document.mimeType),
     () =>
       showToast('error', t(job ? 'documents.files.openFailed' : 'documents.files.downloadFailed')),
   );
