@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/src/shared/hooks/useIsLargeText';
 import type { Tone } from '@/src/theme/colors';
 import { sizes, spacing } from '@/src/theme/tokens';
 
@@ -9,8 +10,6 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Above this text scale the icon is omitted, so that long words fit on a line. */
-const MAX_ICON_FONT_SCALE = 1.4;
 const TITLE_MAX_FONT_SCALE = 1.6;
 
 export interface ListRowProps {
@@ -38,11 +37,11 @@ export function ListRow({
   role = 'button',
   isChecked,
 }: ListRowProps): ReactNode {
-  const hasRoomForIcon = useWindowDimensions().fontScale <= MAX_ICON_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const isDestructiveAction = tone === 'danger' && onPress !== undefined;
   const content = (
     <>
-      {leading ?? (icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <View style={styles.text}>
         <Text
           variant="subheading"

@@ -6,7 +6,11 @@ import { useTheme } from '@/src/theme/ThemeProvider';
 import { fontFamilies, textStyles, type TextVariant } from '@/src/theme/typography';
 
 // Large text grows less than body text, as it does in the system's own type scales.
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.3, title: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.5,
+  heading: 1.75,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '@/src/features/auth/hooks/useSession';
 import { useProfile } from '@/src/features/profile/hooks/useProfile';
+import { useIsLargeText } from '@/src/shared/hooks/useIsLargeText';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { Card } from '@/src/shared/ui/Card';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -15,10 +16,11 @@ export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { email } = useSession();
   const fullName = useProfile()?.fullName;
+  const isLargeText = useIsLargeText();
 
   return (
     <Card onPress={() => router.navigate('/settings/profile')} style={styles.card}>
-      <Avatar name={fullName || email} shape="circle" size={sizes.control} />
+      {!isLargeText && <Avatar name={fullName || email} shape="circle" size={sizes.control} />}
       <View style={styles.text}>
         <Text variant="subheading" numberOfLines={2}>
           {fullName || t('settings.account')}

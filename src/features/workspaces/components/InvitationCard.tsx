@@ -10,6 +10,7 @@ import { showToast } from '@/src/shared/feedback/toast';
 import { ErrorText } from '@/src/shared/forms/ErrorText';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 import { useDateFormatter } from '@/src/shared/hooks/useDateFormatter';
+import { useIsLargeText } from '@/src/shared/hooks/useIsLargeText';
 import { Columns } from '@/src/shared/layout/Columns';
 import { getErrorMessage } from '@/src/shared/lib/error-message';
 import { playHaptic } from '@/src/shared/lib/haptics';
@@ -29,6 +30,7 @@ export function InvitationCard({ invitation, onDeclined }: InvitationCardProps):
   const { t } = useTranslation();
   const { formatShortDate } = useDateFormatter();
   const { acceptInvitation, declineInvitation } = useWorkspaceStores();
+  const isLargeText = useIsLargeText();
   const { firm } = invitation;
 
   const accept = useAsyncAction(async () => {
@@ -49,7 +51,9 @@ export function InvitationCard({ invitation, onDeclined }: InvitationCardProps):
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Avatar name={firm.name} imageUrl={firm.logoUrl} size={52} isMuted={!isAvailable} />
+        {!isLargeText && (
+          <Avatar name={firm.name} imageUrl={firm.logoUrl} size={52} isMuted={!isAvailable} />
+        )}
         <View style={styles.text}>
           <Text variant="heading" color={isAvailable ? 'text' : 'textMuted'}>
             {firm.name}
