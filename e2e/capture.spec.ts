@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import { expect } from '@playwright/test';
 
 import { expectAccessibleScreen } from './support/accessibility';
@@ -33,9 +35,12 @@ test('acceptance 5: a photographed receipt is pre-filled and uploaded', async ({
 });
 
 test('acceptance 8: a 30 MB PDF is refused and nothing is queued', async ({ page, client }) => {
+  const pdf = createPdf('annual report.pdf', 30 * 1024 * 1024);
+  const pdfPath = test.info().outputPath(pdf.name);
+  await writeFile(pdfPath, pdf.buffer);
   await page.getByRole('tab', { name: 'Documents' }).click();
 
-  await captureFiles(page, 'Files', [createPdf('annual report.pdf', 30 * 1024 * 1024)]);
+  await captureFiles(page, 'Files', pdfPath);
 
   await expect(page.getByText("A file can't be larger than 25 MB")).toBeVisible();
   await expect(page.getByText('annual report.pdf')).toBeVisible();

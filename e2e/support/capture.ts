@@ -3,17 +3,19 @@ import { expect, type Page } from '@playwright/test';
 import { listFirmDocuments } from './accountant';
 import type { TestFile } from './capture-files';
 
+/** Playwright transfers a buffer slowly, so a large file is given by its path. */
+type Files = TestFile[] | string;
 type Source = 'Camera' | 'Library' | 'Files';
 
 /** Starts with the source sheet open. */
-export async function chooseFiles(page: Page, source: Source, files: TestFile[]) {
+export async function chooseFiles(page: Page, source: Source, files: Files) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: new RegExp(`^${source}`) }).click();
   await (await fileChooser).setFiles(files);
 }
 
 /** Starts on any tab. */
-export async function captureFiles(page: Page, source: Source, files: TestFile[]) {
+export async function captureFiles(page: Page, source: Source, files: Files) {
   await page.getByRole('button', { name: 'Capture', exact: true }).click();
   await chooseFiles(page, source, files);
 }

@@ -20,7 +20,7 @@ export function BatchRow({ entry }: { entry: BatchEntry }): ReactNode {
   const issue = findReviewIssue(item);
 
   function openDraft(): void {
-    router.push({
+    router.navigate({
       pathname: '/capture/[draftId]',
       params: { firmId: draft.firm.id, draftId: draft.id },
     });

@@ -1,7 +1,10 @@
 import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useCaptureSession,
+  useDraftSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { useIncomingFiles } from '@/src/features/capture/hooks/useIncomingFiles';
 import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
 
@@ -16,7 +19,7 @@ import { SourceSheet } from './SourceSheet';
 export function CaptureSheets(): ReactNode {
   const { draftStore } = useCaptureSession();
   const workspaces = useWorkspaces();
-  const drafts = useDraftState((state) => state.drafts);
+  const drafts = useDraftSelector((state) => state.drafts);
   const removedFirmsById = new Map(
     drafts
       .filter(({ firm }) => !workspaces.some(({ id }) => id === firm.id))

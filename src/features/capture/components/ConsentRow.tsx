@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useCaptureSession,
+  useDraftSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { findReviewIssue, type ReviewItem } from '@/src/features/capture/lib/review-items';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
 
@@ -9,7 +12,7 @@ import { SwitchRow } from '@/src/shared/forms/SwitchRow';
 export function ConsentRow({ item }: { item?: ReviewItem }): ReactNode {
   const { t } = useTranslation();
   const { draftStore } = useCaptureSession();
-  const hasTextConsent = useDraftState((state) => state.hasTextConsent);
+  const hasTextConsent = useDraftSelector((state) => state.hasTextConsent);
 
   function getDescription(): string {
     if (!hasTextConsent) return t('capture.consent.off');

@@ -3,17 +3,14 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { useCropGesture, type CropFrameState } from '@/src/features/capture/hooks/useCropGesture';
-import type { Edge } from '@/src/features/capture/lib/crop-geometry';
+import { toLayoutBox, type Edge } from '@/src/features/capture/lib/crop-geometry';
 import { makeStyles } from '@/src/theme/make-styles';
 
 import { CropHandle } from './CropHandle';
+import { CropShade } from './CropShade';
 
-// Corners come last, so that they stay on top when a small selection makes the handles overlap.
-const HANDLE_EDGES: ([Edge] | [Edge, Edge])[] = [
-  ['top'],
-  ['left'],
-  ['right'],
-  ['bottom'],
+const EDGES: Edge[] = ['top', 'left', 'right', 'bottom'];
+const CORNERS: [Edge, Edge][] = [
   ['top', 'left'],
   ['top', 'right'],
   ['bottom', 'left'],
@@ -23,41 +20,26 @@ const HANDLE_EDGES: ([Edge] | [Edge, Edge])[] = [
 export function CropFrame(props: Omit<CropFrameState, 'animatedRect'>): ReactNode {
   const styles = useStyles();
   const { rect, imageBounds } = props;
-  const { originX, originY, width, height } = imageBounds;
   const animatedRect = useSharedValue(rect);
   const frame = { ...props, animatedRect };
   const moveGesture = useCropGesture(frame, []);
+  const outlineStyle = useAnimatedStyle(() => toLayoutBox(animatedRect.get(), imageBounds));
 
   useEffect(() => animatedRect.set(rect), [animatedRect, rect]);
 
-  const maskStyle = useAnimatedStyle(() => {
-    const { left, top, right, bottom } = animatedRect.get();
-    return {
-      borderLeftWidth: left * width,
-      borderTopWidth: top * height,
-      borderRightWidth: (1 - right) * width,
-      borderBottomWidth: (1 - bottom) * height,
-    };
-  });
-  const outlineStyle = useAnimatedStyle(() => {
-    const { left, top, right, bottom } = animatedRect.get();
-    return {
-      left: originX + left * width,
-      top: originY + top * height,
-      width: (right - left) * width,
-      height: (bottom - top) * height,
-    };
-  });
-
+  // Corners come last, so that they stay on top when a small selection makes the handles overlap.
   return (
     <>
-      <Animated.View
-        style={[styles.mask, { left: originX, top: originY, width, height }, maskStyle]}
-      />
+      {EDGES.map((edge) => (
+        <CropShade key={edge} frame={frame} edge={edge} />
+      ))}
       <GestureDetector gesture={moveGesture}>
         <Animated.View style={[styles.outline, outlineStyle]} />
       </GestureDetector>
-      {HANDLE_EDGES.map((edges) => (
+      {EDGES.map((edge) => (
+        <CropHandle key={edge} frame={frame} edges={[edge]} />
+      ))}
+      {CORNERS.map((edges) => (
         <CropHandle key={edges.join()} frame={frame} edges={edges} />
       ))}
     </>
@@ -65,6 +47,5 @@ export function CropFrame(props: Omit<CropFrameState, 'animatedRect'>): ReactNod
 }
 
 const useStyles = makeStyles((colors) => ({
-  mask: { position: 'absolute', borderColor: colors.scrim, opacity: 0.55, pointerEvents: 'none' },
   outline: { position: 'absolute', borderWidth: 2, borderColor: colors.accent },
 }));

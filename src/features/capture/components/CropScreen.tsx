@@ -4,7 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useCaptureSession,
+  useDraftSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { useNavigateBackWhen } from '@/src/features/capture/hooks/useNavigateBackWhen';
 import { NO_CROP, rotateCrop } from '@/src/features/capture/lib/crop-geometry';
 import type { Draft, ImagePage } from '@/src/features/capture/lib/draft';
@@ -20,7 +23,7 @@ import { CropCanvas } from './CropCanvas';
 
 export function CropScreen(): ReactNode {
   const { draftId, pageId } = useLocalSearchParams<{ draftId: string; pageId: string }>();
-  const draft = useDraftState((state) => state.drafts.find(({ id }) => id === draftId));
+  const draft = useDraftSelector((state) => state.drafts.find(({ id }) => id === draftId));
   const page = draft?.pages.find(({ id }) => id === pageId);
   useNavigateBackWhen(page?.kind !== 'image');
 

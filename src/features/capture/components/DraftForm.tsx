@@ -42,7 +42,7 @@ export function DraftForm({ item }: { item: ReviewItem }): ReactNode {
       <SaveFailureBanner />
       {firstPage?.kind === 'pdf' ? (
         <RowGroup>
-          <PdfRow path={firstPage.path} fileName={draft.fileName} />
+          <PdfRow draft={draft} page={firstPage} />
         </RowGroup>
       ) : (
         <>

@@ -2,7 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useCaptureSession,
+  useDraftSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { useFrozenValue } from '@/src/features/capture/hooks/useFrozenValue';
 import { useNavigateBackWhen } from '@/src/features/capture/hooks/useNavigateBackWhen';
 import { useReviewItems } from '@/src/features/capture/hooks/useReviewItems';
@@ -22,7 +25,7 @@ export function DraftScreen(): ReactNode {
   const { firmId, draftId } = useLocalSearchParams<{ firmId: string; draftId: string }>();
   const { draftStore } = useCaptureSession();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const drafts = useDraftState((state) => state.drafts);
+  const drafts = useDraftSelector((state) => state.drafts);
   const isRemoved = !drafts.some(({ id }) => id === draftId);
   const items = useReviewItems(selectBatch(useFrozenValue(drafts, isRemoved), firmId));
   const item = items.find(({ draft }) => draft.id === draftId);

@@ -44,7 +44,7 @@ export function PageSheet({ draft, pageId, onClose }: PageSheetProps): ReactNode
 
   const openCropScreen = (): void => {
     onClose();
-    router.push({ pathname: '/capture/crop', params: { draftId, pageId: page.id } });
+    router.navigate({ pathname: '/capture/crop', params: { draftId, pageId: page.id } });
   };
   const retakePhoto = (): void => {
     onClose();

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { usePickerState } from '@/src/features/capture/hooks/useCaptureSession';
+import { usePickerSelector } from '@/src/features/capture/hooks/useCaptureSession';
 import { MAX_PAGE_COUNT, type Draft } from '@/src/features/capture/lib/draft';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Spinner } from '@/src/shared/ui/Spinner';
@@ -19,7 +19,7 @@ export const PAGE_TILE_SIZE = { width: 84, height: 108 };
 export function PageStrip({ draft }: { draft: Draft }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openSourceSheet = usePickerState((state) => state.openSourceSheet);
+  const openSourceSheet = usePickerSelector((state) => state.openSourceSheet);
   const [selectedPageId, setSelectedPageId] = useState<string | null>(null);
   const pageCount = draft.pages.length;
   const isFull = pageCount >= MAX_PAGE_COUNT;

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useCaptureSession,
+  useDraftSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { useFrozenValue } from '@/src/features/capture/hooks/useFrozenValue';
 import { Sheet } from '@/src/shared/feedback/Sheet';
 import { Button } from '@/src/shared/ui/Button';
@@ -14,7 +17,7 @@ export function RefusalSheet(): ReactNode {
   const { t } = useTranslation();
   const { draftStore, groupingPrompt } = useCaptureSession();
   const isPromptOpen = useStore(groupingPrompt, (state) => state.isOpen);
-  const currentRefusals = useDraftState((state) => state.refusals);
+  const currentRefusals = useDraftSelector((state) => state.refusals);
   const refusals = useFrozenValue(currentRefusals, currentRefusals.length === 0);
   const reasons = [...new Set(refusals.map(({ reason }) => reason))];
 

@@ -1,7 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useCaptureSession,
+  useDraftSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { selectBatch, type DraftFirm } from '@/src/features/capture/lib/draft';
 import { openReview } from '@/src/features/capture/lib/navigation';
 import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
@@ -18,7 +21,7 @@ export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
   const { t } = useTranslation();
   const { draftStore } = useCaptureSession();
   const workspaces = useWorkspaces();
-  const drafts = useDraftState((state) => state.drafts);
+  const drafts = useDraftSelector((state) => state.drafts);
   const batch = selectBatch(drafts, firm.id);
   const [openSheet, setOpenSheet] = useState<'options' | 'discard' | null>('options');
 

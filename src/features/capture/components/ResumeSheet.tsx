@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import { useDraftSelector } from '@/src/features/capture/hooks/useCaptureSession';
 import { selectBatch } from '@/src/features/capture/lib/draft';
 import { openReview } from '@/src/features/capture/lib/navigation';
 import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
@@ -20,7 +20,7 @@ interface ResumeSheetProps {
 /** Offers the drafts that an earlier run of the app left. */
 export function ResumeSheet({ isOpen, onClose }: ResumeSheetProps): ReactNode {
   const { t } = useTranslation();
-  const drafts = useDraftState((state) => state.drafts);
+  const drafts = useDraftSelector((state) => state.drafts);
   const batches = useWorkspaces()
     .map((firm) => ({ firm, count: selectBatch(drafts, firm.id).length }))
     .filter(({ count }) => count > 0);

@@ -2,7 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDraftState, usePickerState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useDraftSelector,
+  usePickerSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { useFrozenValue } from '@/src/features/capture/hooks/useFrozenValue';
 import { useNavigateBackWhen } from '@/src/features/capture/hooks/useNavigateBackWhen';
 import { useReviewItems } from '@/src/features/capture/hooks/useReviewItems';
@@ -37,9 +40,9 @@ export function ReviewScreen(): ReactNode {
 
 function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
   const { t } = useTranslation();
-  const drafts = useDraftState((state) => state.drafts);
-  const incomingDraftIds = useDraftState((state) => state.incomingDraftIds);
-  const openSourceSheet = usePickerState((state) => state.openSourceSheet);
+  const drafts = useDraftSelector((state) => state.drafts);
+  const incomingDraftIds = useDraftSelector((state) => state.incomingDraftIds);
+  const openSourceSheet = usePickerSelector((state) => state.openSourceSheet);
   const sending = useSendBatch(firm);
 
   const currentBatch = selectBatch(drafts, firm.id);

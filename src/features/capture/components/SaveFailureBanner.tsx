@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCaptureSession, useDraftState } from '@/src/features/capture/hooks/useCaptureSession';
+import {
+  useCaptureSession,
+  useDraftSelector,
+} from '@/src/features/capture/hooks/useCaptureSession';
 import { Banner } from '@/src/shared/feedback/Banner';
 
 export function SaveFailureBanner(): ReactNode {
   const { t } = useTranslation();
   const { draftStore, pageRenderer } = useCaptureSession();
-  const hasSaveFailed = useDraftState((state) => state.hasSaveFailed);
+  const hasSaveFailed = useDraftSelector((state) => state.hasSaveFailed);
 
   if (!hasSaveFailed) return null;
   return (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/src/device/services';
 import { useCaptureFiles } from '@/src/features/capture/hooks/useCaptureFiles';
-import { usePickerState } from '@/src/features/capture/hooks/useCaptureSession';
+import { usePickerSelector } from '@/src/features/capture/hooks/useCaptureSession';
 import type { CaptureSource } from '@/src/features/capture/stores/picker-store';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { Sheet } from '@/src/shared/feedback/Sheet';
@@ -17,7 +17,7 @@ export function SourceSheet(): ReactNode {
   const { t } = useTranslation();
   const { systemUi } = useServices();
   const { isSourceSheetOpen, target, isContinuous, isCameraDenied, closeSourceSheet } =
-    usePickerState((state) => state);
+    usePickerSelector((state) => state);
   const capture = useCaptureFiles();
   const [lastSource, setLastSource] = useState<CaptureSource>();
   const pendingSource = capture.isPending ? lastSource : undefined;

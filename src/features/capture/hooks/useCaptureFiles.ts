@@ -4,7 +4,7 @@ import type { PickerState } from '@/src/features/capture/stores/picker-store';
 import { showToast } from '@/src/shared/feedback/toast';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 
-import { usePickerState } from './useCaptureSession';
+import { usePickerSelector } from './useCaptureSession';
 
 interface CaptureAction {
   run: (...parameters: Parameters<PickerState['captureFiles']>) => void;
@@ -13,7 +13,7 @@ interface CaptureAction {
 
 export function useCaptureFiles(): CaptureAction {
   const { t } = useTranslation();
-  const captureFiles = usePickerState((state) => state.captureFiles);
+  const captureFiles = usePickerSelector((state) => state.captureFiles);
 
   return useAsyncAction(captureFiles, () => showToast('error', t('capture.sources.failed')));
 }

@@ -8,10 +8,10 @@ import { createRequiredContext } from '@/src/shared/lib/required-context';
 export const [CaptureSessionContext, useCaptureSession] =
   createRequiredContext<CaptureSession>('CaptureSessionContext');
 
-export function useDraftState<Selection>(select: (state: DraftState) => Selection): Selection {
+export function useDraftSelector<Selection>(select: (state: DraftState) => Selection): Selection {
   return useStore(useCaptureSession().draftStore, select);
 }
 
-export function usePickerState<Selection>(select: (state: PickerState) => Selection): Selection {
+export function usePickerSelector<Selection>(select: (state: PickerState) => Selection): Selection {
   return useStore(useCaptureSession().pickerStore, select);
 }

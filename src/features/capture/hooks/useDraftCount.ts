@@ -1,6 +1,6 @@
-import { useDraftState } from './useCaptureSession';
+import { useDraftSelector } from './useCaptureSession';
 
 /** Counts the documents, for all firms, that were captured and are not in the upload queue. */
 export function useDraftCount(): number {
-  return useDraftState((state) => state.drafts.length);
+  return useDraftSelector((state) => state.drafts.length);
 }

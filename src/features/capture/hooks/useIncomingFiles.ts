@@ -7,7 +7,7 @@ import { useServices } from '@/src/device/services';
 import { useWorkspaceStores } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { showToast } from '@/src/shared/feedback/toast';
 
-import { useCaptureSession, usePickerState } from './useCaptureSession';
+import { useCaptureSession, usePickerSelector } from './useCaptureSession';
 
 /**
  * Imports the files that reach the app from outside: shares, and the photos of a picker that
@@ -17,7 +17,7 @@ export function useIncomingFiles(onLaunchWithoutFiles: () => void): void {
   const { t } = useTranslation();
   const { fileSharing } = useServices();
   const { receiveSharedFiles } = useCaptureSession();
-  const recoverPendingPhotos = usePickerState((state) => state.recoverPendingPhotos);
+  const recoverPendingPhotos = usePickerSelector((state) => state.recoverPendingPhotos);
   const { items: workspaces, isLoaded } = useStore(useWorkspaceStores().workspaceList);
   const hasWorkspace = workspaces.length > 0;
   // The start screen's redirect would replace a review screen that opened before it.

@@ -7,14 +7,14 @@ import { createReviewItems, type ReviewItem } from '@/src/features/capture/lib/r
 import { useUploadJobs } from '@/src/features/uploads/hooks/useUploads';
 import { useOnResume } from '@/src/shared/hooks/useOnResume';
 
-import { useCaptureSession, useDraftState } from './useCaptureSession';
+import { useCaptureSession, useDraftSelector } from './useCaptureSession';
 
 const SEARCH_DELAY_MS = 400;
 const MAX_SEARCH_DELAY_MS = 2000;
 
 /** Derives the review of `batch`, and asks the server about duplicates as the details change. */
 export function useReviewItems(batch: Draft[]): ReviewItem[] {
-  const hasTextConsent = useDraftState((state) => state.hasTextConsent);
+  const hasTextConsent = useDraftSelector((state) => state.hasTextConsent);
   const { matchedSearchKeys, searchSentDocuments } = useStore(useCaptureSession().duplicateStore);
   const firmId = batch[0]?.firm.id;
   const draftIds = batch.map(({ id }) => id);

@@ -51,7 +51,7 @@ it('queues nothing when a page is refused after Send', async () => {
   await capture.addFiles([capture.createPhoto(), corruptPhoto], { grouping: 'pages' });
 
   const result = capture.sendBatch();
-  await jest.advanceTimersByTimeAsync(1000);
+  await jest.runAllTimersAsync();
 
   expect(await result).toBe('file_refused');
   expect(capture.queuedDocuments).toEqual([]);

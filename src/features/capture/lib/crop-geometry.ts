@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/src/device/image-editor';
+import type { ImageRegion, ImageSize } from '@/src/device/image-editor';
 
 import type { Crop, Rect } from './draft';
 
@@ -65,4 +65,29 @@ export function getHandlePosition(rect: Rect, edges: Edge[]): { x: number; y: nu
   const position = { x: (rect.left + rect.right) / 2, y: (rect.top + rect.bottom) / 2 };
   for (const edge of edges) position[edge === 'left' || edge === 'right' ? 'x' : 'y'] = rect[edge];
   return position;
+}
+
+/** Returns the area beyond one edge of `rect`. The areas of the four edges do not overlap. */
+export function getExcludedRect({ left, top, right, bottom }: Rect, edge: Edge): Rect {
+  'worklet';
+  const rectsByEdge = {
+    top: { left: 0, top: 0, right: 1, bottom: top },
+    bottom: { left: 0, top: bottom, right: 1, bottom: 1 },
+    left: { left: 0, top, right: left, bottom },
+    right: { left: right, top, right: 1, bottom },
+  };
+  return rectsByEdge[edge];
+}
+
+export function toLayoutBox(
+  rect: Rect,
+  imageBounds: ImageRegion,
+): ImageSize & { left: number; top: number } {
+  'worklet';
+  return {
+    left: imageBounds.originX + rect.left * imageBounds.width,
+    top: imageBounds.originY + rect.top * imageBounds.height,
+    width: (rect.right - rect.left) * imageBounds.width,
+    height: (rect.bottom - rect.top) * imageBounds.height,
+  };
 }

@@ -10,6 +10,8 @@ export interface DraftFiles {
   storeFile: (sourceUri: string, extension: FileExtension) => Promise<string>;
   /** Rejects when the file does not exist. */
   resolveUri: (path: string) => Promise<string>;
+  /** Resolves to the URI of a temporary copy of the page's file, for another app. */
+  createNamedCopy: (page: DraftPage, fileName: string) => Promise<string>;
   /** Deletes the files of `removedPages` that `remainingPages` do not share. Never rejects. */
   deletePageFiles: (removedPages: DraftPage[], remainingPages: DraftPage[]) => Promise<void>;
   /** Deletes every file that is not part of `allPages`. */
@@ -18,6 +20,12 @@ export interface DraftFiles {
 
 export function createDraftFiles(fileStorage: FileStorage, userDirectoryPath: string): DraftFiles {
   const directoryPath = `${userDirectoryPath}/drafts`;
+
+  async function resolveUri(path: string): Promise<string> {
+    const uri = await fileStorage.getFileUri(path);
+    if (uri === null) throw new Error(`No file exists at path ${path}`);
+    return uri;
+  }
 
   async function deleteUnusedFiles(paths: string[], pages: DraftPage[]): Promise<void> {
     const usedPaths = new Set(listFilePaths(pages));
@@ -31,10 +39,10 @@ export function createDraftFiles(fileStorage: FileStorage, userDirectoryPath: st
       await fileStorage.copyFile(sourceUri, path);
       return path;
     },
-    resolveUri: async (path) => {
-      const uri = await fileStorage.getFileUri(path);
-      if (uri === null) throw new Error(`No file exists at path ${path}`);
-      return uri;
+    resolveUri,
+    createNamedCopy: async (page, fileName) => {
+      const path = page.kind === 'pending' ? page.sourcePath : page.path;
+      return fileStorage.copyToCache(await resolveUri(path), fileName);
     },
     deletePageFiles: (removedPages, remainingPages) =>
       deleteUnusedFiles(listFilePaths(removedPages), remainingPages),

@@ -43,11 +43,23 @@ it('refuses an undecodable image and renders the next one', async () => {
   capture.services.imageEditor.setImageSize(corruptPhoto.uri, 'undecodable');
 
   await capture.addFiles([corruptPhoto, capture.createPhoto()]);
+  await jest.runAllTimersAsync();
 
   expect(capture.state).toMatchObject({
     refusals: [{ fileName: 'corrupt.jpg', reason: 'unreadable' }],
     drafts: [{ pages: [{ kind: 'image' }] }],
   });
+});
+
+it('renders a photo again after a transient failure', async () => {
+  jest
+    .spyOn(capture.services.imageEditor, 'renderJpeg')
+    .mockRejectedValueOnce(new Error('Out of memory'));
+
+  await capture.addReceipt();
+  await jest.runAllTimersAsync();
+
+  expect(capture.firstPage.kind).toBe('image');
 });
 
 it('keeps a photo that cannot be rendered because the disk is full', async () => {

@@ -19,8 +19,12 @@ import type { DraftFiles } from './draft-files';
 import { FileRefusedError } from './file-inspection';
 import { getPageEdits, splitIntoPageRects } from './page-layout';
 
-/** An image that exhausts memory ends the process, and would do so again on every launch. */
+/**
+ * One failure can be transient and must not cost a photo. An attempt is stored before it starts,
+ * because an image that exhausts memory ends the process, and would do so on every launch.
+ */
 const MAX_ATTEMPT_COUNT = 3;
+const RETRY_DELAY_MS = 500;
 
 type PageSource = Pick<ImagePage, 'sourcePath' | 'sourceSize' | 'sourceRect'>;
 
@@ -122,8 +126,12 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
         await draftStore.replacePage(draftId, page.id, [{ ...page, attemptCount: 0 }]);
         return false;
       }
-      draftStore.reportRefusal(page.fileName, error);
-      await draftStore.replacePage(draftId, page.id, []);
+      if (error instanceof FileRefusedError) {
+        draftStore.reportRefusal(page.fileName, error);
+        await draftStore.replacePage(draftId, page.id, []);
+      } else {
+        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+      }
     }
     return true;
   }

@@ -116,7 +116,7 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
       setState({ drafts: drafts.sort((first, second) => first.sequence - second.sequence) });
       // An unreadable record stays in storage, and its files cannot be told from orphans.
       if (drafts.length === ids.length) {
-        await draftFiles.deleteOrphans(drafts.flatMap(({ pages }) => pages));
+        await draftFiles.deleteOrphans(drafts.flatMap(({ pages }) => pages)).catch(() => null);
       }
     },
 
