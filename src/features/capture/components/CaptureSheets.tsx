@@ -1,10 +1,7 @@
 import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import {
-  useCaptureSession,
-  useDraftSelector,
-} from '@/src/features/capture/hooks/useCaptureSession';
+import { useDraftSelector } from '@/src/features/capture/hooks/useCaptureSession';
 import { useIncomingFiles } from '@/src/features/capture/hooks/useIncomingFiles';
 import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
 
@@ -17,7 +14,6 @@ import { SourceSheet } from './SourceSheet';
 
 /** The sheets of Capture that can open above any signed-in screen. */
 export function CaptureSheets(): ReactNode {
-  const { draftStore } = useCaptureSession();
   const workspaces = useWorkspaces();
   const drafts = useDraftSelector((state) => state.drafts);
   const removedFirmsById = new Map(
@@ -26,16 +22,19 @@ export function CaptureSheets(): ReactNode {
       .map(({ firm }) => [firm.id, firm]),
   );
 
-  const [isResumeOffered, setIsResumeOffered] = useState(false);
+  const [isResumeOffered, setIsResumeOffered] = useState(() =>
+    drafts.some(({ isSubmitted }) => !isSubmitted),
+  );
   const isReviewOpen = usePathname().startsWith('/capture');
   if (isResumeOffered && isReviewOpen) setIsResumeOffered(false);
-  useIncomingFiles(() => {
-    setIsResumeOffered(draftStore.getState().drafts.some(({ isSubmitted }) => !isSubmitted));
-  });
+  const { isLaunchWithoutFiles } = useIncomingFiles();
 
   return (
     <>
-      <ResumeSheet isOpen={isResumeOffered} onClose={() => setIsResumeOffered(false)} />
+      <ResumeSheet
+        isOpen={isResumeOffered && isLaunchWithoutFiles}
+        onClose={() => setIsResumeOffered(false)}
+      />
       <SourceSheet />
       <ShareFirmSheet />
       <GroupingSheet />

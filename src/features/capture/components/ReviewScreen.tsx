@@ -17,8 +17,8 @@ import { Banner } from '@/src/shared/feedback/Banner';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 import { Button } from '@/src/shared/ui/Button';
-import { Chip } from '@/src/shared/ui/Chip';
 
+import { AddMoreButton } from './AddMoreButton';
 import { BatchFooter } from './BatchFooter';
 import { BatchList } from './BatchList';
 import { ExitGuard } from './ExitGuard';
@@ -69,11 +69,7 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
             <ScreenHeader
               leadingButton="close"
               title={t('capture.batch.title', { documentCount })}
-              action={
-                documentCount < MAX_BATCH_SIZE && (
-                  <Chip icon="plus" label={t('capture.batch.addMore')} onPress={addDocuments} />
-                )
-              }
+              action={documentCount < MAX_BATCH_SIZE && <AddMoreButton onPress={addDocuments} />}
             />
           }
           footer={

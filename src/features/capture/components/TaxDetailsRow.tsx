@@ -31,14 +31,16 @@ export function TaxDetailsRow({ fields, currency, onChangeText }: TaxDetailsRowP
     businessNumber.value &&
       t('capture.taxDetails.abn', { abn: formatBusinessNumber(businessNumber.value) }),
     note.value && t('capture.taxDetails.hasNote'),
-  ].filter(Boolean);
+  ];
+  // Non-breaking spaces keep each part on one line.
+  const summary = summaryParts.flatMap((part) => part?.replace(/ /g, '\u00a0') ?? []).join(' · ');
 
   return (
     <>
       <ListRow
         icon="note-text-outline"
         title={t('capture.taxDetails.title')}
-        description={summaryParts.join(' · ') || t('capture.taxDetails.empty')}
+        description={summary || t('capture.taxDetails.empty')}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color="textMuted" />}
         onPress={() => setIsExpanded(!isExpanded)}
       />

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -11,14 +11,15 @@ import { useCaptureSession, usePickerSelector } from './useCaptureSession';
 
 /**
  * Imports the files that reach the app from outside: shares, and the photos of a picker that
- * outlived the app's process. Calls `onLaunchWithoutFiles` when the app starts with neither.
+ * outlived the app's process. `isLaunchWithoutFiles` turns true once a launch has found neither.
  */
-export function useIncomingFiles(onLaunchWithoutFiles: () => void): void {
+export function useIncomingFiles(): { isLaunchWithoutFiles: boolean } {
   const { t } = useTranslation();
   const { fileSharing } = useServices();
   const { receiveSharedFiles } = useCaptureSession();
   const recoverPendingPhotos = usePickerSelector((state) => state.recoverPendingPhotos);
   const { items: workspaces, isLoaded } = useStore(useWorkspaceStores().workspaceList);
+  const [isLaunchWithoutFiles, setIsLaunchWithoutFiles] = useState(false);
   const hasWorkspace = workspaces.length > 0;
   // The start screen's redirect would replace a review screen that opened before it.
   const isOnStartScreen = usePathname() === '/';
@@ -35,12 +36,14 @@ export function useIncomingFiles(onLaunchWithoutFiles: () => void): void {
   const handleLaunch = useEffectEvent(async () => {
     const hasPendingPhotos = await recoverPendingPhotos().catch(() => false);
     const hasSharedFiles = await receiveShare();
-    if (!hasPendingPhotos && !hasSharedFiles) onLaunchWithoutFiles();
+    return !hasPendingPhotos && !hasSharedFiles;
   });
 
   useEffect(() => {
     if (!isReady) return;
-    void handleLaunch();
+    void handleLaunch().then(setIsLaunchWithoutFiles);
     return fileSharing.subscribeToIncomingFiles(handleShare);
   }, [fileSharing, isReady, hasWorkspace]);
+
+  return { isLaunchWithoutFiles };
 }
