@@ -1,4 +1,4 @@
-import { useNavigation } from 'expo-router';
+import { useNavigationContainerRef } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,14 +18,15 @@ interface ExitGuardProps {
 /** Asks whether to keep the batch before any navigation closes the review. */
 export function ExitGuard({ isEnabled, firmId, documentCount }: ExitGuardProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // The screen's own dispatch would add its key as `source`, which the parent stack rejects.
+  const navigationContainer = useNavigationContainerRef();
   const { discardBatch } = useCaptureSession();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => setBlockedAction(data.action));
 
   function handleKeep(): void {
     setBlockedAction(null);
-    if (blockedAction) navigation.dispatch(blockedAction);
+    if (blockedAction) navigationContainer.dispatch(blockedAction);
   }
 
   function handleDiscard(): void {

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { getCreateRequests, pickReceipts } from '@/test/capture-steps';
 import { createDocument, createDocumentRequest, createPage } from '@/test/fixtures';
-import { advanceTime, enterText, pressControl, TestApp } from '@/test/test-app';
+import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
 import { createPendingPromise, RECEIPT_TEXT } from '@/test/test-capture';
 import { FakeDocumentRoutes } from '@/test/uploads/fake-document-routes';
 
@@ -76,6 +77,14 @@ describe('one receipt', () => {
     expect(screen.getByText('1 document to check and send')).toBeOnTheScreen();
   });
 
+  it('continues an interrupted navigation once the draft is kept', async () => {
+    await runAndFlush(() => router.dismissTo('/documents'));
+
+    await pressControl('Keep for later');
+
+    expect(await screen.findByRole('tab', { name: 'Documents' })).toBeSelected();
+  });
+
   it('deletes the files of a discarded draft', async () => {
     await pressControl('Close');
 
@@ -98,6 +107,16 @@ describe('one receipt', () => {
 
     const lastRender = app.services.imageEditor.renderCalls.at(-1);
     expect(lastRender?.edits.cropRegion).toMatchObject({ originY: 200, height: 3800 });
+  });
+
+  it('becomes a batch with each photo of "Add another receipt"', async () => {
+    const { filePicker, imageEditor } = app.services;
+    filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
+    filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
+
+    await pressControl('Add another receipt');
+
+    expect(await screen.findByRole('button', { name: 'Send all 3' })).toBeOnTheScreen();
   });
 
   it('removes a page after confirmation', async () => {

@@ -7,7 +7,7 @@ import { parseReceiptText, type ParsedReceipt } from './parse-receipt-text';
 import { parseTypedAmount, type AmountError } from './typed-amount';
 
 /** The server's limits, in code points. */
-export const MAX_LENGTHS = { supplier: 200, note: 1000, fileName: 255, ocrText: 100_000 };
+const MAX_LENGTHS = { supplier: 200, note: 1000, fileName: 255, ocrText: 100_000 };
 
 export type FieldError = AmountError | 'supplier_too_long' | 'note_too_long' | 'invalid_abn';
 

@@ -16,7 +16,7 @@ import type { PromptStore } from './prompt-store';
 
 const TARGET_RECORD_ID = 'picker';
 /** iOS reports a photo while the camera is still closing, and cannot open another until then. */
-export const CAMERA_DISMISSAL_MS = 600;
+const CAMERA_DISMISSAL_MS = 600;
 
 export type CaptureSource = 'camera' | 'library' | 'files';
 
