@@ -7,7 +7,7 @@ import { useTheme } from '@/src/theme/ThemeProvider';
 import { radii, sizes, spacing } from '@/src/theme/tokens';
 import { inputTextStyle } from '@/src/theme/typography';
 
-/** Longer or larger text scrolls inside the input, so the latest message keeps its room. */
+/** Longer or larger text scrolls inside the input, so the latest message stays visible. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.17;
 
 interface ComposerInputProps {

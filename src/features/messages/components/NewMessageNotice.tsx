@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
 import { useSocketEvent } from '@/src/api/socket-context';
-import { useOpenInWorkspace } from '@/src/features/messages/hooks/useOpenInWorkspace';
+import { useOpenInWorkspace } from '@/src/features/workspaces/hooks/useOpenInWorkspace';
 import {
   useOptionalCurrentWorkspace,
   useWorkspaces,

@@ -43,6 +43,7 @@ export function UnsentMessageView({ message }: { message: UnsentMessage }): Reac
       <IconButton
         icon="trash-can-outline"
         label={t('messages.discard.action')}
+        isDisabled={status === 'sending'}
         onPress={() => setIsConfirmingDiscard(true)}
       />
       <Touchable onPress={handleRetry} style={styles.retryTarget}>

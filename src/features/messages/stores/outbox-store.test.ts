@@ -5,6 +5,7 @@ import type { MessageTransport } from '@/src/features/messages/lib/message-trans
 import { FakeMessageThread } from '@/test/fake-message-thread';
 
 import { createMessageStores, loadMessageStores, type MessageStores } from './message-stores';
+import { MessageNotStoredError } from './outbox-store';
 
 let server: FakeMessageThread;
 let transport: MessageTransport;
@@ -95,7 +96,7 @@ it('restores unsent messages as failed, in the order they were written', async (
   ]);
 });
 
-it('does not let a message overtake a slower one', async () => {
+it('sends messages in order when the first is slow', async () => {
   jest.spyOn(transport, 'sendMessage').mockImplementationOnce(async (message) => {
     await new Promise((resolve) => setTimeout(resolve, 500));
     return server.addMessage('client', message);
@@ -106,12 +107,31 @@ it('does not let a message overtake a slower one', async () => {
   expect(getBodies().sent).toEqual(['First', 'Second']);
 });
 
-it('sends a message that the phone has no room to store', async () => {
+it('sends a message when the storage write fails', async () => {
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
 
   await sendMessage('Hello');
 
   expect(getBodies()).toEqual({ sent: ['Hello'], unsent: [] });
+});
+
+it('reports a message that was neither sent nor stored', async () => {
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('database or disk is full'));
+  failNextSend();
+
+  const result = stores.outbox.getState().sendMessage('Hello', null);
+
+  await expect(result).rejects.toThrow(MessageNotStoredError);
+});
+
+it('does not send a message that is removed while it waits', async () => {
+  const result = sendMessage('Hello');
+  const { unsentMessages, removeMessage } = stores.outbox.getState();
+
+  unsentMessages.forEach(({ id }) => removeMessage(id));
+  await result;
+
+  expect(server.messages).toEqual([]);
 });
 
 it.each([

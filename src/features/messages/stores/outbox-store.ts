@@ -19,6 +19,12 @@ const unsentMessageSchema = z.object({
 
 export type UnsentMessage = z.infer<typeof unsentMessageSchema> & { status: 'sending' | 'failed' };
 
+export class MessageNotStoredError extends Error {
+  constructor(messageId: string) {
+    super(`message ${messageId} was neither sent nor written to storage`);
+  }
+}
+
 export interface OutboxState {
   /** The messages that the thread does not have yet, oldest first. */
   unsentMessages: UnsentMessage[];
@@ -51,18 +57,30 @@ export function createOutboxStore(
       set({ unsentMessages });
     }
 
-    async function transmitMessage({ id, body, documentId }: UnsentMessage): Promise<void> {
+    function isInOutbox(messageId: string): boolean {
+      return get().unsentMessages.some(({ id }) => id === messageId);
+    }
+
+    async function transmitMessage(message: UnsentMessage): Promise<void> {
+      const { id, body, documentId, createdAt } = message;
       const deadlineMs = Date.now() + ACKNOWLEDGEMENT_TIMEOUT_MS;
       setStatus(id, 'sending');
+      // A full disk must not stop a message that the network can deliver.
+      const [write] = await Promise.allSettled([
+        table.writeRecord(id, { id, body, documentId, createdAt }),
+      ]);
       try {
-        const message = await runSendExclusively(() =>
+        await runSendExclusively(async () => {
+          if (!isInOutbox(id)) return;
           // To axios, a timeout of 0 means no timeout.
-          transport.sendMessage({ id, body, documentId }, Math.max(deadlineMs - Date.now(), 1)),
-        );
-        thread.getState().receiveMessage(message);
+          const timeoutMs = Math.max(deadlineMs - Date.now(), 1);
+          const sentMessage = await transport.sendMessage({ id, body, documentId }, timeoutMs);
+          thread.getState().receiveMessage(sentMessage);
+        });
       } catch (error) {
+        if (!isInOutbox(id)) return;
         setStatus(id, 'failed');
-        throw error;
+        throw write.status === 'rejected' ? new MessageNotStoredError(id) : error;
       }
     }
 
@@ -85,7 +103,7 @@ export function createOutboxStore(
         const { unsentMessages } = get();
         const restoredMessages = records
           .filter((record) => record !== null)
-          .filter((record) => !unsentMessages.some(({ id }) => id === record.id))
+          .filter((record) => !isInOutbox(record.id))
           .map((record): UnsentMessage => ({ ...record, status: 'failed' }))
           .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
         set({ unsentMessages: [...restoredMessages, ...unsentMessages] });
@@ -96,8 +114,6 @@ export function createOutboxStore(
         const record = { id: createId(), body, documentId, createdAt: new Date().toISOString() };
         const message: UnsentMessage = { ...record, status: 'sending' };
         set({ unsentMessages: [...get().unsentMessages, message] });
-        // A full disk must not stop a message that the network can deliver.
-        await table.writeRecord(record.id, record).catch(() => null);
         await transmitMessage(message);
       },
 

@@ -94,6 +94,19 @@ describe('permission', () => {
     expect(listTitles()).toEqual(DUE_DATE_TITLES);
   });
 
+  it('is not requested again after a refusal that the system does not remember', async () => {
+    const requestPermission = jest
+      .spyOn(app.services.notifier, 'requestPermission')
+      .mockResolvedValue('denied');
+    await app.launchSignedIn();
+    await pressControl(/Fuel receipts/);
+    await app.restart();
+
+    await pressControl(/Fuel receipts/);
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
   it('is not requested while notifications are off', async () => {
     turnNotificationsOff();
     await app.launchSignedIn();

@@ -1,36 +1,44 @@
-import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { z } from 'zod/v3';
 
 import { useServices } from '@/src/device/services';
-import { useRequests } from '@/src/features/requests/hooks/useRequests';
-import { useUnsentDocumentCount } from '@/src/features/uploads/hooks/useUploads';
-import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useSession } from '@/src/features/auth/hooks/useSession';
+import { useIsReminderUseful } from '@/src/features/notifications/hooks/useIsReminderUseful';
+import { useIsAppLocked } from '@/src/shared/hooks/useIsAppLocked';
+import { createRecordTable } from '@/src/shared/lib/record-table';
+
+const RECORD_ID = 'prompt';
+const RECORD_FORMAT = {
+  tableName: 'notification-permission',
+  formatVersion: 1,
+  schema: z.object({ wasShown: z.boolean() }),
+};
 
 interface PermissionRequesterProps {
   firmId: string;
   onAnswered: () => void;
 }
 
-/**
- * Shows the system's permission prompt once a reminder would help: when the client opens a request
- * that is due later, or has documents waiting for a network.
- */
+/** Shows the system's permission prompt once, at the first moment when a reminder would help. */
 export function PermissionRequester({ firmId, onAnswered }: PermissionRequesterProps): ReactNode {
   const { notifier } = useServices();
-  const pathname = usePathname();
-  const today = useToday();
-  const isOffline = useIsOffline();
-  const hasUnsentDocuments = useUnsentDocumentCount() > 0;
-  const request = useRequests(firmId).items.find(({ id }) => pathname === `/requests/${id}`);
-  const isDueLater =
-    request?.status === 'open' && request.dueDate !== null && request.dueDate > today;
-  const isPermissionNeeded = isDueLater || (isOffline && hasUnsentDocuments);
-  const handleAnswer = useEffectEvent(onAnswered);
+  const { userData } = useSession();
+  const isAppLocked = useIsAppLocked();
+  const isPermissionNeeded = useIsReminderUseful(firmId) && !isAppLocked;
+
+  const requestPermissionOnce = useEffectEvent(async () => {
+    // After one refusal, Android still reports the permission as undetermined.
+    const table = createRecordTable(userData.storage, RECORD_FORMAT);
+    if ((await table.readRecord(RECORD_ID))?.wasShown) return;
+    await table.writeRecord(RECORD_ID, { wasShown: true });
+    await notifier.requestPermission();
+    onAnswered();
+  });
 
   useEffect(() => {
-    if (isPermissionNeeded) notifier.requestPermission().then(handleAnswer, handleAnswer);
-  }, [notifier, isPermissionNeeded]);
+    // The toggle in Settings can still ask after a failure.
+    if (isPermissionNeeded) requestPermissionOnce().catch(() => null);
+  }, [isPermissionNeeded]);
 
   return null;
 }

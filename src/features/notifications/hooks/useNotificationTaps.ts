@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod/v3';
 
 import { useServices } from '@/src/device/services';
-import { useOpenInWorkspace } from '@/src/features/messages/hooks/useOpenInWorkspace';
+import { useOpenInWorkspace } from '@/src/features/workspaces/hooks/useOpenInWorkspace';
 
 // The system keeps notifications across app updates, so new fields must be optional.
 const tapDataSchema = z.object({ firmId: z.string(), requestId: z.string().optional() });

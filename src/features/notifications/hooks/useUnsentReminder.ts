@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { useDraftCount } from '@/src/features/capture/hooks/useDraftCount';
+import { useCaptureSession } from '@/src/features/capture/hooks/useCaptureSession';
 import type { ReminderScheduler } from '@/src/features/notifications/lib/reminder-scheduler';
 import { planUnsentReminder } from '@/src/features/notifications/lib/unsent-reminder';
 import { useUploadJobs } from '@/src/features/uploads/hooks/useUploads';
@@ -13,11 +14,14 @@ export function useUnsentReminder(scheduler: ReminderScheduler, isEnabled: boole
   const { t } = useTranslation();
   const isAppActive = useIsAppActive();
   const workspaces = useWorkspaces();
-  const draftCount = useDraftCount();
+  const jobs = useUploadJobs();
+  const drafts = useStore(useCaptureSession().draftStore, (state) => state.drafts);
   // The documents of a removed firm can never be sent.
-  const jobs = useUploadJobs().filter((job) => workspaces.some(({ id }) => id === job.firm.id));
-  const count = isEnabled && !isAppActive ? jobs.length + draftCount : 0;
-  const firmId = jobs[0]?.firm.id;
+  const documents = [...jobs, ...drafts].filter(({ firm }) =>
+    workspaces.some(({ id }) => id === firm.id),
+  );
+  const count = isEnabled && !isAppActive ? documents.length : 0;
+  const firmId = jobs.find((job) => documents.includes(job))?.firm.id;
 
   useEffect(() => {
     return scheduler.applyPlan(() => planUnsentReminder({ count, firmId }, new Date(), t));

@@ -91,6 +91,6 @@ it('cancels the reminders of a removed firm', () => {
   expect(createPlan([], scheduledIds).obsoleteIds).toEqual(scheduledIds);
 });
 
-it('leaves other kinds of notification alone', () => {
+it('does not cancel other kinds of notification', () => {
   expect(createPlan([], ['unsent-documents']).obsoleteIds).toEqual([]);
 });

@@ -2,10 +2,8 @@ import { router, usePathname, type Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useSession } from '@/src/features/auth/hooks/useSession';
-import {
-  useOptionalCurrentWorkspace,
-  useWorkspaceStores,
-} from '@/src/features/workspaces/hooks/useWorkspaces';
+
+import { useOptionalCurrentWorkspace, useWorkspaceStores } from './useWorkspaces';
 
 export interface WorkspaceDestination {
   firmId: string;
