@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Schemas } from '@/src/api/types';
 import type { SummaryResult } from '@/src/features/documents/hooks/useDocumentSummary';
 import { Skeleton, SkeletonBlock } from '@/src/shared/feedback/Skeleton';
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import { formatMoney } from '@/src/shared/lib/money';
 import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
@@ -31,9 +32,7 @@ export function ResultSummary({
   const Container = hasTotals ? Card : View;
   const countText = value && t('documents.count', { count: value.count });
 
-  useEffect(() => {
-    if (hasTotals && countText) AccessibilityInfo.announceForAccessibility(countText);
-  }, [hasTotals, countText]);
+  useAnnouncement(hasTotals ? countText : undefined);
 
   return (
     <Container style={[styles.row, hasTotals ? styles.card : styles.countRow]}>
