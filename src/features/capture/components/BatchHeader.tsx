@@ -25,13 +25,13 @@ export interface BatchProps {
   documentCount: number;
 }
 
-/** The settings for the whole batch, and the progress of reading it. */
-export function BatchHeader({ firm, items, documentCount }: BatchProps): ReactNode {
+/** The settings for the whole batch. */
+export function BatchHeader({ firm, items }: BatchProps): ReactNode {
   const { t } = useTranslation();
   const { updateBatch } = useCaptureSession();
   const batch = items.map(({ draft }) => draft);
   const hasImages = batch.some((draft) => getMimeType(draft) === 'image/jpeg');
-  const categoryLabel = t('capture.batch.categoryForAll', { documentCount });
+  const categoryLabel = t('capture.batch.categoryForAll');
 
   return (
     <View style={styles.header}>
@@ -40,7 +40,7 @@ export function BatchHeader({ firm, items, documentCount }: BatchProps): ReactNo
         <RequestLinkRow
           firmId={firm.id}
           request={getCommonRequest(batch)}
-          description={t('capture.batch.requestForAll', { documentCount })}
+          description={t('capture.batch.requestForAll')}
           onChange={(request) => void updateBatch(firm.id, { request })}
         />
         {hasImages && <ConsentRow />}

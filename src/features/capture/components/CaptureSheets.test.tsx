@@ -22,9 +22,9 @@ function setFirms(firms: (typeof HARBOUR_FIRM)[]) {
   app.server.setHandler('get', '/memberships', () => createPage(firms.map(createMembership)));
 }
 
-function sharePdf(name = 'invoice.pdf') {
-  const uri = app.services.fileStorage.addTemporaryFile(`%PDF-1.7 ${name}`);
-  app.services.fileSharing.emitIncomingFiles([{ uri, name }]);
+function sharePdf(content = 'electricity') {
+  const uri = app.services.fileStorage.addTemporaryFile(`%PDF-1.7 ${content}`);
+  app.services.fileSharing.emitIncomingFiles([{ uri, name: 'invoice.pdf' }]);
 }
 
 it('links to the system settings when the camera is denied', async () => {
@@ -112,8 +112,8 @@ describe('incoming share', () => {
       expect(getCreateRequests(app)).toMatchObject([{ path: { firmId: RIDGELINE_FIRM.id } }]);
     });
 
-    it('keeps a second share that arrives before the choice', async () => {
-      await runAndFlush(() => sharePdf('statement.pdf'));
+    it('keeps a share of the same name that arrives before the choice', async () => {
+      await runAndFlush(() => sharePdf('water'));
 
       await pressControl(/Ridgeline Tax/);
       await pressControl(/Ridgeline Tax/);

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useDraftSelector } from '@/src/features/capture/hooks/useCaptureSession';
 import { useIncomingFiles } from '@/src/features/capture/hooks/useIncomingFiles';
-import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
+import { useRemovedFirmDrafts } from '@/src/features/capture/hooks/useRemovedFirmDrafts';
 
 import { GroupingSheet } from './GroupingSheet';
 import { RefusalSheet } from './RefusalSheet';
@@ -14,13 +14,8 @@ import { SourceSheet } from './SourceSheet';
 
 /** The sheets of Capture that can open above any signed-in screen. */
 export function CaptureSheets(): ReactNode {
-  const workspaces = useWorkspaces();
   const drafts = useDraftSelector((state) => state.drafts);
-  const removedFirmsById = new Map(
-    drafts
-      .filter(({ firm }) => !workspaces.some(({ id }) => id === firm.id))
-      .map(({ firm }) => [firm.id, firm]),
-  );
+  const removedFirmsById = new Map(useRemovedFirmDrafts().map(({ firm }) => [firm.id, firm]));
 
   const [isResumeOffered, setIsResumeOffered] = useState(() =>
     drafts.some(({ isSubmitted }) => !isSubmitted),

@@ -23,7 +23,8 @@ export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
   const workspaces = useWorkspaces();
   const drafts = useDraftSelector((state) => state.drafts);
   const batch = selectBatch(drafts, firm.id);
-  const [openSheet, setOpenSheet] = useState<'options' | 'discard' | null>('options');
+  const dismissedFirmIds = useDraftSelector((state) => state.dismissedFirmIds);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function moveBatch({ id, name }: DraftFirm): void {
     void draftStore.updateDrafts(batch, { firm: { id, name }, request: null });
@@ -33,9 +34,9 @@ export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
   return (
     <>
       <Sheet
-        isOpen={openSheet === 'options'}
+        isOpen={!dismissedFirmIds.includes(firm.id) && !isConfirmingDiscard}
         title={t('capture.removedFirm.title', { count: batch.length })}
-        onClose={() => setOpenSheet(null)}
+        onClose={() => draftStore.setState({ dismissedFirmIds: [...dismissedFirmIds, firm.id] })}
       >
         <Text color="textMuted">{t('capture.removedFirm.message', { firmName: firm.name })}</Text>
         <RowGroup>
@@ -54,17 +55,17 @@ export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
         <Button
           label={t('common.discard')}
           variant="dangerText"
-          onPress={() => setOpenSheet('discard')}
+          onPress={() => setIsConfirmingDiscard(true)}
         />
       </Sheet>
       <ConfirmationSheet
-        isOpen={openSheet === 'discard'}
+        isOpen={isConfirmingDiscard}
         title={t('capture.discard.title', { count: batch.length })}
         message={t('capture.discard.message')}
         confirmLabel={t('common.discard')}
         isDestructive
         onConfirm={() => void draftStore.removeDrafts(batch)}
-        onClose={() => setOpenSheet('options')}
+        onClose={() => setIsConfirmingDiscard(false)}
       />
     </>
   );

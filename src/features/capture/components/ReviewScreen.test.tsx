@@ -59,7 +59,7 @@ describe('one receipt', () => {
     expect(screen.getByLabelText('Supplier')).toHaveDisplayValue('');
   });
 
-  it('stays open and names the cause when the disk is full', async () => {
+  it('reports a full disk over the unchanged review', async () => {
     app.services.fileStorage.isDiskFull = true;
 
     await pressControl(SEND_LABEL);

@@ -26,7 +26,7 @@ export function useIncomingFiles(): { isLaunchWithoutFiles: boolean } {
   const isReady = hasWorkspace ? !isOnStartScreen : isLoaded;
 
   async function receiveShare(): Promise<boolean> {
-    const result = await receiveSharedFiles(workspaces).catch(() => 'failed' as const);
+    const result = await receiveSharedFiles(workspaces);
     if (result === 'failed') showToast('error', t('capture.share.failed'));
     if (result === 'no_firm') showToast('info', t('capture.share.noFirm'));
     return result === 'handled';

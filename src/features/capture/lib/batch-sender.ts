@@ -47,7 +47,10 @@ export function createBatchSender(dependencies: Dependencies): BatchSender {
 
   async function enqueueDrafts(drafts: Draft[]): Promise<void> {
     const errors: unknown[] = [];
-    for (const draft of drafts) {
+    for (const { id } of drafts) {
+      // The user can edit or discard a draft until its turn comes.
+      const draft = draftStore.getDraft(id);
+      if (!draft) continue;
       try {
         await enqueueDraft(draft);
         await draftStore.removeDrafts([draft]);

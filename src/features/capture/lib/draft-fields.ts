@@ -1,5 +1,6 @@
 import type { Schemas } from '@/src/api/types';
 import { formatBusinessNumber, isValidBusinessNumber } from '@/src/shared/lib/business-number';
+import { removeSeparators } from '@/src/shared/lib/number-separators';
 import { countCodePoints } from '@/src/shared/lib/text';
 
 import { FIELD_NAMES, getMimeType, type Draft, type DraftPage, type FieldName } from './draft';
@@ -94,7 +95,7 @@ function parseFreeText(name: 'supplier' | 'note', text: string): ReturnType<Fiel
 }
 
 function parseBusinessNumber(text: string): ReturnType<FieldParser> {
-  const digits = text.normalize('NFKC').replace(/^ABN:?|[\s().-]/gi, '');
+  const digits = removeSeparators(text).replace(/^ABN:?/i, '');
   return isValidBusinessNumber(digits) ? { value: digits } : { value: null, error: 'invalid_abn' };
 }
 

@@ -14,6 +14,7 @@ export interface DraftFiles {
   createNamedCopy: (page: DraftPage, fileName: string) => Promise<string>;
   /** Deletes the files of `removedPages` that `remainingPages` do not share. Never rejects. */
   deletePageFiles: (removedPages: DraftPage[], remainingPages: DraftPage[]) => Promise<void>;
+  isEmpty: () => Promise<boolean>;
   /** Deletes every file that is not part of `allPages`. */
   deleteOrphans: (allPages: DraftPage[]) => Promise<void>;
 }
@@ -46,6 +47,7 @@ export function createDraftFiles(fileStorage: FileStorage, userDirectoryPath: st
     },
     deletePageFiles: (removedPages, remainingPages) =>
       deleteUnusedFiles(listFilePaths(removedPages), remainingPages),
+    isEmpty: async () => (await fileStorage.listFiles(directoryPath)).length === 0,
     deleteOrphans: async (allPages) =>
       deleteUnusedFiles(await fileStorage.listFiles(directoryPath), allPages),
   };

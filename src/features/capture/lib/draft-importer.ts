@@ -73,8 +73,8 @@ export function createDraftImporter(dependencies: Dependencies): DraftImporter {
     const draft = draftStore.getDraft(draftId);
     if (draft && !draft.isSubmitted) {
       const replacedPage = draft.pages.find(({ id }) => id === replacedPageId);
-      return replacedPage
-        ? draftStore.replacePage(draftId, replacedPage.id, [page])
+      return replacedPage?.kind === 'image' && page.kind === 'pending'
+        ? draftStore.replacePage(draftId, replacedPage.id, [{ ...page, replacedPage }])
         : draftStore.updateDrafts([draft], { pages: [...draft.pages, page] });
     }
     return draftStore.addDraft({

@@ -30,15 +30,6 @@ const cropSchema = z.object({
   rect: rectSchema,
 });
 
-/** An image that is safe on disk and has not been rendered yet. */
-const pendingPageSchema = z.object({
-  kind: z.literal('pending'),
-  id: z.string(),
-  sourcePath: z.string(),
-  fileName: z.string().nullable(),
-  attemptCount: z.number(),
-});
-
 const imagePageSchema = z.object({
   kind: z.literal('image'),
   id: z.string(),
@@ -54,6 +45,17 @@ const imagePageSchema = z.object({
   /** While `isTextRead` is false, these are the segments from before the latest crop. */
   textSegments: z.array(z.string()),
   isTextRead: z.boolean(),
+});
+
+/** An image that is safe on disk and has not been rendered yet. */
+const pendingPageSchema = z.object({
+  kind: z.literal('pending'),
+  id: z.string(),
+  sourcePath: z.string(),
+  fileName: z.string().nullable(),
+  attemptCount: z.number(),
+  /** The page that this one retakes. It returns if this image is refused. */
+  replacedPage: imagePageSchema.optional(),
 });
 
 const pdfPageSchema = z.object({
@@ -110,7 +112,9 @@ export function getMimeType({ pages }: Draft): 'application/pdf' | 'image/jpeg' 
 
 export function listFilePaths(pages: DraftPage[]): string[] {
   return pages.flatMap((page) => {
-    if (page.kind === 'pending') return [page.sourcePath];
+    if (page.kind === 'pending') {
+      return [page.sourcePath, ...listFilePaths(page.replacedPage ? [page.replacedPage] : [])];
+    }
     return page.kind === 'pdf' ? [page.path] : [page.path, page.sourcePath, page.uncroppedPath];
   });
 }

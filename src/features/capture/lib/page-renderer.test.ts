@@ -51,6 +51,22 @@ it('refuses an undecodable image and renders the next one', async () => {
   });
 });
 
+it('keeps the original page when its retake is refused', async () => {
+  await capture.addReceipt();
+  const originalPage = capture.firstPage;
+  const corruptPhoto = capture.createPhoto();
+  capture.services.imageEditor.setImageSize(corruptPhoto.uri, 'undecodable');
+
+  await capture.addFiles([corruptPhoto], {
+    draftId: capture.firstDraft.id,
+    replacedPageId: originalPage.id,
+  });
+  await jest.runAllTimersAsync();
+
+  expect(capture.firstDraft.pages).toEqual([originalPage]);
+  expect(capture.services.fileStorage.listAllPaths()).toContain(originalPage.path);
+});
+
 it('renders a photo again after a transient failure', async () => {
   jest
     .spyOn(capture.services.imageEditor, 'renderJpeg')

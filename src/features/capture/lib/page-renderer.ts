@@ -128,7 +128,11 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
       }
       if (error instanceof FileRefusedError) {
         draftStore.reportRefusal(page.fileName, error);
-        await draftStore.replacePage(draftId, page.id, []);
+        await draftStore.replacePage(
+          draftId,
+          page.id,
+          page.replacedPage ? [page.replacedPage] : [],
+        );
       } else {
         await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
       }

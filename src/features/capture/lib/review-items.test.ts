@@ -34,7 +34,7 @@ it('flags a second photo of the same receipt', async () => {
   expect(createItems().map(findReviewIssue)).toEqual([null, 'duplicate_batch']);
 });
 
-it('does not take two documents with blank fields for duplicates', async () => {
+it('does not flag two documents with blank fields as duplicates', async () => {
   await capture.addFiles(capture.createPhotos(2));
 
   expect(createItems().map(findReviewIssue)).toEqual(['missing_all', 'missing_all']);

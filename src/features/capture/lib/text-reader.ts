@@ -30,7 +30,9 @@ export function attachTextReader({ draftStore, draftFiles, textRecognizer }: Dep
 
   async function readNextPage(): Promise<void> {
     const { drafts, hasTextConsent, isActive } = draftStore.getState();
-    const match = findPage(drafts, isUnreadPage);
+    // On iOS recognition and file copies share one native queue, so reading would delay Send.
+    const unsentDrafts = drafts.filter(({ isSubmitted }) => !isSubmitted);
+    const match = findPage(unsentDrafts, isUnreadPage);
     if (isReading || !match || !hasTextConsent || !isActive) return;
 
     isReading = true;

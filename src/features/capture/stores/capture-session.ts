@@ -83,7 +83,7 @@ export function createCaptureSession(dependencies: Dependencies): CaptureSession
       draftStore.updateDrafts(await draftImporter.waitForBatch(firmId), changes),
     discardBatch: async (firmId) =>
       draftStore.removeDrafts(await draftImporter.waitForBatch(firmId)),
-    receiveSharedFiles: createShareReceiver({ fileSharing, firmPrompt, addFiles }),
+    receiveSharedFiles: createShareReceiver({ fileSharing, fileStorage, firmPrompt, addFiles }),
     restoreSession: async () => {
       await draftStore.restoreDrafts();
       void pageRenderer.renderPendingPages();

@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { createPendingPromise, TestCapture } from '@/test/test-capture';
 
 let capture: TestCapture;
@@ -34,11 +36,22 @@ it('keeps the files that were copied before an import was interrupted', async ()
 });
 
 it('deletes a file that belongs to no draft at launch', async () => {
+  await capture.session.restoreSession();
   await capture.session.draftFiles.storeFile(capture.createPhoto().uri, 'jpg');
 
   await capture.restart();
 
   expect(capture.services.fileStorage.listAllPaths()).toEqual([]);
+});
+
+it('deletes no file after the key-value storage was reset', async () => {
+  await capture.session.restoreSession();
+  await capture.addFiles([capture.createFile('bill.pdf')]);
+  await AsyncStorage.clear();
+
+  await capture.restart();
+
+  expect(capture.services.fileStorage.listAllPaths()).toHaveLength(1);
 });
 
 describe('with an unreadable record', () => {

@@ -9,6 +9,7 @@ import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
 import { createRecordTable } from '@/src/shared/lib/record-table';
 
 const CONSENT_RECORD_ID = 'text';
+const MARKER_RECORD_ID = 'initialized';
 
 export interface DraftState {
   /** The drafts for all firms, oldest first. */
@@ -17,6 +18,8 @@ export interface DraftState {
   incomingDraftIds: string[];
   /** Refused files that the user has not acknowledged. */
   refusals: Refusal[];
+  /** The removed firms whose sheet the user closed without a decision. */
+  dismissedFirmIds: string[];
   hasTextConsent: boolean;
   hasSaveFailed: boolean;
   /** False outside the signed-in session, which stops background work. */
@@ -49,10 +52,16 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
     formatVersion: 1,
     schema: z.boolean(),
   });
+  const markerTable = createRecordTable(storage, {
+    tableName: 'capture-markers',
+    formatVersion: 1,
+    schema: z.literal(true),
+  });
   const store = createStore<DraftState>(() => ({
     drafts: [],
     incomingDraftIds: [],
     refusals: [],
+    dismissedFirmIds: [],
     hasTextConsent: true,
     hasSaveFailed: false,
     isActive: false,
@@ -98,6 +107,15 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
     return changeDrafts(ids, (draft) => ({ ...draft, ...changes }));
   }
 
+  /** AsyncStorage replaces a damaged database with an empty one, in which the marker is missing. */
+  async function deleteOrphanFiles(drafts: Draft[]): Promise<void> {
+    if (await markerTable.readRecord(MARKER_RECORD_ID)) {
+      await draftFiles.deleteOrphans(drafts.flatMap(({ pages }) => pages));
+    } else if (await draftFiles.isEmpty()) {
+      await markerTable.writeRecord(MARKER_RECORD_ID, true);
+    }
+  }
+
   return {
     ...store,
     getDraft,
@@ -115,9 +133,7 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
       const drafts = records.filter((record) => record !== null);
       setState({ drafts: drafts.sort((first, second) => first.sequence - second.sequence) });
       // An unreadable record stays in storage, and its files cannot be told from orphans.
-      if (drafts.length === ids.length) {
-        await draftFiles.deleteOrphans(drafts.flatMap(({ pages }) => pages)).catch(() => null);
-      }
+      if (drafts.length === ids.length) await deleteOrphanFiles(drafts).catch(() => null);
     },
 
     addDraft: (draft) => {

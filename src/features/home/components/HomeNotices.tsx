@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftNotice } from '@/src/features/capture/components/DraftNotice';
+import { RemovedFirmNotice } from '@/src/features/capture/components/RemovedFirmNotice';
 import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
 import {
   useInvitations,
@@ -20,6 +21,7 @@ export function HomeNotices(): ReactNode {
     <>
       <OfflineBanner />
       {workspace && <DraftNotice firmId={workspace.id} />}
+      <RemovedFirmNotice />
       <RemovedWorkspaceNotice />
       {invitationCount > 0 && (
         <Banner
