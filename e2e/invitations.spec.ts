@@ -50,6 +50,7 @@ test('acceptance 4: Accept opens the workspace on an empty Requests tab', async 
 
   await expect(page.getByRole('heading', { name: 'Harbour Accounting' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Requests', selected: true })).toBeVisible();
+  await expect(page.getByText('No requests yet')).toBeVisible();
 });
 
 test('a link opened while signed out shows only Sign-in', async ({ page }) => {
