@@ -7,6 +7,7 @@ import {
 } from '@/src/features/capture/hooks/useCaptureSession';
 import { selectBatch, type DraftFirm } from '@/src/features/capture/lib/draft';
 import { openReview } from '@/src/features/capture/lib/navigation';
+import { UNASSIGNED_FIRM } from '@/src/features/capture/lib/recovered-draft';
 import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { ConfirmationSheet } from '@/src/shared/feedback/ConfirmationSheet';
 import { Sheet } from '@/src/shared/feedback/Sheet';
@@ -38,7 +39,11 @@ export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
         title={t('capture.removedFirm.title', { count: batch.length })}
         onClose={() => draftStore.setState({ dismissedFirmIds: [...dismissedFirmIds, firm.id] })}
       >
-        <Text color="textMuted">{t('capture.removedFirm.message', { firmName: firm.name })}</Text>
+        <Text color="textMuted">
+          {firm.id === UNASSIGNED_FIRM.id
+            ? t('capture.removedFirm.recoveredMessage')
+            : t('capture.removedFirm.message', { firmName: firm.name })}
+        </Text>
         <RowGroup>
           {batch.map((draft) => (
             <DraftCopyRow key={draft.id} draft={draft} />

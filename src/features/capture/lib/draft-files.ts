@@ -14,7 +14,8 @@ export interface DraftFiles {
   createNamedCopy: (page: DraftPage, fileName: string) => Promise<string>;
   /** Deletes the files of `removedPages` that `remainingPages` do not share. Never rejects. */
   deletePageFiles: (removedPages: DraftPage[], remainingPages: DraftPage[]) => Promise<void>;
-  isEmpty: () => Promise<boolean>;
+  /** Resolves to a new page for every file that is not part of `allPages`. */
+  listOrphanPages: (allPages: DraftPage[]) => Promise<DraftPage[]>;
   /** Deletes every file that is not part of `allPages`. */
   deleteOrphans: (allPages: DraftPage[]) => Promise<void>;
 }
@@ -28,9 +29,16 @@ export function createDraftFiles(fileStorage: FileStorage, userDirectoryPath: st
     return uri;
   }
 
+  async function buildPage(path: string): Promise<DraftPage> {
+    if (!path.endsWith('.pdf')) {
+      return { kind: 'pending', id: createId(), sourcePath: path, fileName: null, attemptCount: 0 };
+    }
+    const sha256 = await fileStorage.computeSha256(await resolveUri(path));
+    return { kind: 'pdf', id: createId(), path, sha256 };
+  }
+
   async function deleteUnusedFiles(paths: string[], pages: DraftPage[]): Promise<void> {
-    const usedPaths = new Set(listFilePaths(pages));
-    const unusedPaths = paths.filter((path) => !usedPaths.has(path));
+    const unusedPaths = selectUnusedPaths(paths, pages);
     await Promise.allSettled(unusedPaths.map((path) => fileStorage.deleteFile(path)));
   }
 
@@ -47,8 +55,18 @@ export function createDraftFiles(fileStorage: FileStorage, userDirectoryPath: st
     },
     deletePageFiles: (removedPages, remainingPages) =>
       deleteUnusedFiles(listFilePaths(removedPages), remainingPages),
-    isEmpty: async () => (await fileStorage.listFiles(directoryPath)).length === 0,
+    listOrphanPages: async (allPages) => {
+      const paths = selectUnusedPaths(await fileStorage.listFiles(directoryPath), allPages);
+      const pages: DraftPage[] = [];
+      for (const path of paths) pages.push(await buildPage(path));
+      return pages;
+    },
     deleteOrphans: async (allPages) =>
       deleteUnusedFiles(await fileStorage.listFiles(directoryPath), allPages),
   };
+}
+
+function selectUnusedPaths(paths: string[], pages: DraftPage[]): string[] {
+  const usedPaths = new Set(listFilePaths(pages));
+  return paths.filter((path) => !usedPaths.has(path));
 }

@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { draftSchema, type Draft, type DraftPage } from '@/src/features/capture/lib/draft';
 import type { DraftFiles } from '@/src/features/capture/lib/draft-files';
 import { getRefusalReason, type Refusal } from '@/src/features/capture/lib/file-inspection';
+import { buildRecoveredDraft } from '@/src/features/capture/lib/recovered-draft';
 import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
 import { createRecordTable } from '@/src/shared/lib/record-table';
 
@@ -91,6 +92,11 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
     });
   }
 
+  function addDraft(draft: Draft): Promise<void> {
+    setState({ drafts: [...getState().drafts, draft] });
+    return saveDraft(draft);
+  }
+
   /** Removes a draft for which `transform` returns no pages. */
   async function changeDrafts(ids: string[], transform: (draft: Draft) => Draft): Promise<void> {
     const { drafts } = getState();
@@ -108,17 +114,20 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
   }
 
   /** AsyncStorage replaces a damaged database with an empty one, in which the marker is missing. */
-  async function deleteOrphanFiles(drafts: Draft[]): Promise<void> {
-    if (await markerTable.readRecord(MARKER_RECORD_ID)) {
-      await draftFiles.deleteOrphans(drafts.flatMap(({ pages }) => pages));
-    } else if (await draftFiles.isEmpty()) {
-      await markerTable.writeRecord(MARKER_RECORD_ID, true);
+  async function reconcileFiles(drafts: Draft[]): Promise<void> {
+    const allPages = drafts.flatMap(({ pages }) => pages);
+    if (await markerTable.readRecord(MARKER_RECORD_ID)) return draftFiles.deleteOrphans(allPages);
+
+    for (const page of await draftFiles.listOrphanPages(allPages)) {
+      await addDraft(buildRecoveredDraft(page));
     }
+    if (!getState().hasSaveFailed) await markerTable.writeRecord(MARKER_RECORD_ID, true);
   }
 
   return {
     ...store,
     getDraft,
+    addDraft,
     updateDrafts,
 
     restoreDrafts: async () => {
@@ -133,12 +142,7 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
       const drafts = records.filter((record) => record !== null);
       setState({ drafts: drafts.sort((first, second) => first.sequence - second.sequence) });
       // An unreadable record stays in storage, and its files cannot be told from orphans.
-      if (drafts.length === ids.length) await deleteOrphanFiles(drafts).catch(() => null);
-    },
-
-    addDraft: (draft) => {
-      setState({ drafts: [...getState().drafts, draft] });
-      return saveDraft(draft);
+      if (drafts.length === ids.length) await reconcileFiles(drafts).catch(() => null);
     },
 
     updateDraft: (draftId, getChanges) =>
