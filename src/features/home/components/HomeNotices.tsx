@@ -3,14 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DraftNotice } from '@/src/features/capture/components/DraftNotice';
-import { RemovedFirmNotice } from '@/src/features/capture/components/RemovedFirmNotice';
-import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
 import {
   useInvitations,
   useOptionalCurrentWorkspace,
 } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
+
+import { UnsentWorkNotices } from './UnsentWorkNotices';
 
 export function HomeNotices(): ReactNode {
   const { t } = useTranslation();
@@ -21,8 +21,7 @@ export function HomeNotices(): ReactNode {
     <>
       <OfflineBanner />
       {workspace && <DraftNotice firmId={workspace.id} />}
-      <RemovedFirmNotice />
-      <RemovedWorkspaceNotice />
+      <UnsentWorkNotices />
       {invitationCount > 0 && (
         <Banner
           tone="info"

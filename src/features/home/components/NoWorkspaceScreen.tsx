@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SignOutSheet } from '@/src/features/settings/components/SignOutSheet';
-import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
 import { InvitationCard } from '@/src/features/workspaces/components/InvitationCard';
 import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
 import { SignedInEmail } from '@/src/features/workspaces/components/SignedInEmail';
@@ -17,6 +16,8 @@ import { getErrorMessage } from '@/src/shared/lib/error-message';
 import { Button } from '@/src/shared/ui/Button';
 import { spacing } from '@/src/theme/tokens';
 
+import { UnsentWorkNotices } from './UnsentWorkNotices';
+
 export function NoWorkspaceScreen({ refreshError }: { refreshError: unknown }): ReactNode {
   const { t } = useTranslation();
   const { unavailable } = useInvitations();
@@ -25,7 +26,7 @@ export function NoWorkspaceScreen({ refreshError }: { refreshError: unknown }): 
 
   return (
     <Screen header={<ScreenHeader leadingButton="none" action={<SettingsButton />} />}>
-      <RemovedWorkspaceNotice />
+      <UnsentWorkNotices />
       <EmptyState
         icon="email-outline"
         title={t(unavailable.length > 0 ? 'home.noOpenInvitationTitle' : 'home.noWorkspaceTitle')}

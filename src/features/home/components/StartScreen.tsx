@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { useSession } from '@/src/features/auth/hooks/useSession';
-import { RemovedWorkspaceNotice } from '@/src/features/uploads/components/RemovedWorkspaceNotice';
 import { InvitationSkeleton } from '@/src/features/workspaces/components/InvitationSkeleton';
 import { InvitationsScreen } from '@/src/features/workspaces/components/InvitationsScreen';
 import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
@@ -13,6 +12,7 @@ import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 
 import { NoWorkspaceScreen } from './NoWorkspaceScreen';
+import { UnsentWorkNotices } from './UnsentWorkNotices';
 
 /** Selects the first screen of a signed-in user. */
 export function StartScreen(): ReactNode {
@@ -27,12 +27,12 @@ export function StartScreen(): ReactNode {
 
   // A launch never waits for the network, so that Capture is available at once.
   if (hasWorkspace && isRestored) return <Redirect href="/requests" />;
-  if (hasPendingInvitation) return <InvitationsScreen notice={<RemovedWorkspaceNotice />} />;
+  if (hasPendingInvitation) return <InvitationsScreen notice={<UnsentWorkNotices />} />;
   if (hasWorkspace && (isLoaded || error)) return <Redirect href="/requests" />;
   if (isLoaded) return <NoWorkspaceScreen refreshError={error} />;
   return (
     <Screen header={<ScreenHeader leadingButton="none" action={<SettingsButton />} />}>
-      <RemovedWorkspaceNotice />
+      <UnsentWorkNotices />
       {error ? (
         <RetryBanner error={error} onRetry={() => void refreshLists()} />
       ) : (
