@@ -1,3 +1,4 @@
+// Whitespace, parentheses, dashes, and the invisible marks that come with a copied contact.
 const SEPARATOR_PATTERN = /[\s()\-\u2010-\u2015\u200b-\u200f\u202a-\u202e]/g;
 
 export function removeSeparators(text: string): string {

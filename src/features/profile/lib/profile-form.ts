@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import { ApiError } from '@/src/api/api-error';
 import type { Profile } from '@/src/features/profile/stores/profile-store';
 import { formatBusinessNumber, isValidBusinessNumber } from '@/src/shared/lib/business-number';
+import { removeSeparators } from '@/src/shared/lib/number-separators';
 import { countCodePoints } from '@/src/shared/lib/text';
 
 import { formatPhone, parsePhone } from './phone';
@@ -10,19 +11,12 @@ import { isValidTaxRef } from './tax-ref';
 
 const MAX_NAME_LENGTH = 100;
 const MAX_ADDRESS_LENGTH = 300;
-// Whitespace, parentheses, dashes, and the invisible marks that come with a copied contact.
-const SEPARATOR_PATTERN = /[\s()\-\u2010-\u2015\u200b-\u200f\u202a-\u202e]/g;
 
 function createTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()
     .trim()
     .refine((text) => countCodePoints(text) <= maxLength);
-}
-
-function removeSeparators(text: string): string {
-  // NFKC converts the full-width digits of Chinese keyboards to ASCII.
-  return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '');
 }
 
 /** A blank value is valid: it clears the field on the server. */
