@@ -158,14 +158,22 @@ class ServiceUnavailableError(ApiError):
 
 
 def create_field_error(details: ErrorDetails) -> FieldError:
-    # A parser's message (UUID, date, email address, JSON) quotes part of the input.
-    quotes_input = not {"error", "reason"}.isdisjoint(details.get("ctx", {}))
     field_names = [part for part in details["loc"] if isinstance(part, str)]
     return FieldError(
         field=field_names[-1] if field_names else "body",
         code=details["type"],
-        message="Input has an invalid format" if quotes_input else details["msg"],
+        message=_get_field_error_message(details),
     )
+
+
+def _get_field_error_message(details: ErrorDetails) -> str:
+    if details["type"].startswith("date_"):
+        return "Input should be a valid date in the format YYYY-MM-DD"
+    if details["type"] in ("decimal_parsing", "decimal_type"):
+        return 'Input should be a decimal string such as "148.50"'
+    # A parser's message (UUID, email address, JSON) quotes part of the input.
+    quotes_input = not {"error", "reason"}.isdisjoint(details.get("ctx", {}))
+    return "Input has an invalid format" if quotes_input else details["msg"]
 
 
 def parse_input(input_type: type[InputT], data: object) -> InputT:

@@ -1,7 +1,7 @@
 import pytest
 
 from paperbark.users import service as users_service
-from tests.support.api import get_error
+from tests.support.api import build_document_body, get_error
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 
@@ -35,6 +35,17 @@ async def test_validation_error_does_not_echo_the_input(client, field):
 
     assert response.status_code == 422
     assert "§" not in response.text
+
+
+@pytest.mark.parametrize(
+    ("field", "text", "expected_format"),
+    [("docDate", "1/2/2027", "YYYY-MM-DD"), ("total", "$1,264.90", '"148.50"')],
+)
+async def test_parsing_error_names_the_expected_format(client, field, text, expected_format):
+    response = await client.workspace.post("/documents", build_document_body(**{field: text}))
+
+    [field_error] = response.json()["fieldErrors"]
+    assert expected_format in field_error["message"]
 
 
 async def test_field_error_has_the_field_a_code_and_a_message(user):
