@@ -1,8 +1,9 @@
 """The object storage interface and its S3 implementation."""
 
 import logging
+import os
 from collections.abc import AsyncIterator, Callable
-from contextlib import closing
+from contextlib import closing, nullcontext
 from typing import IO, TYPE_CHECKING, Protocol, TypeVar
 
 from anyio import CapacityLimiter, to_thread
@@ -20,7 +21,8 @@ logger = logging.getLogger(__name__)
 CHUNK_SIZE_BYTES = 256 * 1024
 MAX_CONCURRENT_S3_CALLS = 32
 # Each large put holds megabytes of buffers, and competes with the event loop for the GIL.
-MAX_CONCURRENT_S3_PUTS = 4
+MAX_CONCURRENT_LARGE_PUTS = 2
+LARGE_PUT_BYTES = 2 * 1024 * 1024
 S3_CLIENT_CONFIG = Config(
     connect_timeout=3,
     read_timeout=15,
@@ -52,12 +54,13 @@ class S3ObjectStorage:
         self._bucket = bucket
         # With its own limiter, a stalled S3 cannot occupy the threads that other work needs.
         self._thread_limiter = CapacityLimiter(MAX_CONCURRENT_S3_CALLS)
-        self._put_limiter = CapacityLimiter(MAX_CONCURRENT_S3_PUTS)
+        self._large_put_limiter = CapacityLimiter(MAX_CONCURRENT_LARGE_PUTS)
 
     async def put_object(self, key: str, file: IO[bytes], content_type: str) -> None:
+        is_large = file.seek(0, os.SEEK_END) > LARGE_PUT_BYTES
         file.seek(0)
         # put_object streams the file, whereas upload_fileobj buffers its parts in memory.
-        async with self._put_limiter:
+        async with self._large_put_limiter if is_large else nullcontext():
             await self._run_in_thread(
                 lambda: self._client.put_object(
                     Bucket=self._bucket,
