@@ -5,6 +5,7 @@ argument is `pdf` or `image`. It imports nothing from the server, so that it sta
 """
 
 import io
+import os
 import sys
 from typing import IO
 
@@ -17,12 +18,16 @@ IMAGE_THUMBNAIL_EDGE_PIXELS = 480
 # The app cannot draw a PDF, so this thumbnail is also the preview in its detail view.
 PDF_THUMBNAIL_EDGE_PIXELS = 1200
 MAX_MEMORY_BYTES = 1024**3
+NICENESS = 5
 PASSWORD_REQUIRED_EXIT_CODE = 3
 
 
 def render_image_thumbnail(content: IO[bytes]) -> bytes:
     with Image.open(content, formats=["JPEG", "PNG", "HEIF"]) as image:
-        image.thumbnail((IMAGE_THUMBNAIL_EDGE_PIXELS, IMAGE_THUMBNAIL_EDGE_PIXELS))
+        # With the default reducing_gap of 2, a JPEG from the app is decoded at full size.
+        image.thumbnail(
+            (IMAGE_THUMBNAIL_EDGE_PIXELS, IMAGE_THUMBNAIL_EDGE_PIXELS), reducing_gap=1.25
+        )
         return _encode_jpeg(ImageOps.exif_transpose(image))
 
 
@@ -45,16 +50,17 @@ def _encode_jpeg(image: Image.Image) -> bytes:
     return output.getvalue()
 
 
-def _limit_memory() -> None:
-    """A small PDF can expand to gigabytes. Only Linux enforces this limit."""
+def _limit_resources() -> None:
+    """A small PDF can expand to gigabytes, and rendering must yield the CPU to the API."""
     if sys.platform == "linux":
         import resource
 
         resource.setrlimit(resource.RLIMIT_DATA, (MAX_MEMORY_BYTES, MAX_MEMORY_BYTES))
+        os.nice(NICENESS)
 
 
 def main() -> None:
-    _limit_memory()
+    _limit_resources()
     register_heif_opener()
     render_thumbnail = render_pdf_thumbnail if sys.argv[1] == "pdf" else render_image_thumbnail
     try:
