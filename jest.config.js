@@ -22,13 +22,26 @@ const commonOptions = {
 module.exports = {
   // The first screen test in a file also transforms and loads every route.
   testTimeout: 120_000,
+  // Jest's default leaves one of two cores idle.
+  maxWorkers: 2,
   projects: [
-    { ...commonOptions, preset: 'jest-expo/ios', testMatch: ['**/*.test.{ts,tsx}'] },
     {
       ...commonOptions,
+      displayName: 'ios',
+      preset: 'jest-expo/ios',
+      testMatch: ['**/*.test.{ts,tsx}'],
+    },
+    {
+      ...commonOptions,
+      displayName: 'android-device',
       preset: 'jest-expo/android',
-      // Plain logic is the same on both platforms, so only screens and device code run twice.
-      testMatch: ['**/*.test.tsx', '**/src/device/**/*.test.ts'],
+      testMatch: ['**/src/device/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...commonOptions,
+      displayName: 'android-screens',
+      preset: 'jest-expo/android',
+      testMatch: ['**/src/features/**/*.test.tsx'],
     },
   ],
 };
