@@ -1,6 +1,8 @@
 """Keyset pagination with opaque cursors."""
 
 import base64
+import json
+from collections.abc import Sequence
 from datetime import datetime
 from typing import Annotated, Generic, TypeVar
 from uuid import UUID
@@ -64,10 +66,24 @@ async def fetch_page(
     query: PageQuery,
 ) -> Page[ItemT]:
     """Fetch one page, descending by sort_key, whose two columns are fields of item_type."""
-    time_column, id_column = sort_key
     items = await database.fetch_all(item_type, restrict_to_page(statement, sort_key, query))
     if len(items) <= query.limit:
         return Page(items=items)
-    last_item = items[query.limit - 1]
-    position = (getattr(last_item, time_column.key), getattr(last_item, id_column.key))
-    return Page(items=items[:-1], next_cursor=encode_cursor(_TIME_POSITION_ADAPTER, position))
+    return Page(items=items[:-1], next_cursor=_encode_item_cursor(items[-2], sort_key))
+
+
+def build_page_json(
+    item_type: type[ApiModel], items: Sequence[str], sort_key: SortKey, query: PageQuery
+) -> str:
+    """Return a Page as JSON, given the JSON of each row that restrict_to_page selected."""
+    next_cursor = None
+    if len(items) > query.limit:
+        items = items[:-1]
+        next_cursor = _encode_item_cursor(item_type.model_validate_json(items[-1]), sort_key)
+    return f'{{"items":[{",".join(items)}],"nextCursor":{json.dumps(next_cursor)}}}'
+
+
+def _encode_item_cursor(item: ApiModel, sort_key: SortKey) -> str:
+    time_column, id_column = sort_key
+    position = (getattr(item, time_column.key), getattr(item, id_column.key))
+    return encode_cursor(_TIME_POSITION_ADAPTER, position)

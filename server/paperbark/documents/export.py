@@ -20,9 +20,9 @@ from paperbark.core.storage import CHUNK_SIZE_BYTES
 from paperbark.documents.downloads import Download
 from paperbark.documents.export_summary import SUMMARY_HEADER, build_summary_row
 from paperbark.documents.file_names import build_page_file_name, get_file_stem
+from paperbark.documents.listing import list_documents
 from paperbark.documents.models import DocumentPage
 from paperbark.documents.schemas import DocumentFilters, DocumentListQuery, DocumentResponse
-from paperbark.documents.service import list_documents
 
 
 async def open_export(

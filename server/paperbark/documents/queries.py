@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, case, select
+from sqlalchemy import BindParameter, ColumnElement, and_, case, select
 
 from paperbark.core.database import select_fields
 from paperbark.document_requests.models import DocumentRequest
@@ -9,10 +9,16 @@ from paperbark.documents.schemas import DocumentFilters, UploadState
 from paperbark.documents.search import build_search_conditions
 from paperbark.memberships.models import Membership
 
+IdOrParameter = UUID | BindParameter[UUID]
+
 _UPLOAD_STATE = case(
     (Document.uploaded_at.is_(None), UploadState.UPLOADING.value), else_=UploadState.UPLOADED.value
 )
-_REQUEST_TITLE = select(DocumentRequest.title).where(DocumentRequest.id == Document.request_id)
+_REQUEST_TITLE = (
+    select(DocumentRequest.title)
+    .where(DocumentRequest.id == Document.request_id)
+    .correlate(Document)
+)
 
 SELECT_DOCUMENTS = select_fields(
     Document.id,
@@ -42,12 +48,12 @@ SELECT_DOCUMENTS = select_fields(
 ).join_from(Document, Membership)
 
 
-def is_uploaded_in(membership_id: UUID) -> ColumnElement[bool]:
+def is_uploaded_in(membership_id: IdOrParameter) -> ColumnElement[bool]:
     return and_(Document.membership_id == membership_id, Document.uploaded_at.is_not(None))
 
 
 def build_filter_conditions(
-    membership_id: UUID, filters: DocumentFilters
+    membership_id: IdOrParameter, filters: DocumentFilters
 ) -> list[ColumnElement[bool]]:
     """The conditions that the list, the summary and the export share."""
     conditions = [is_uploaded_in(membership_id)]

@@ -6,7 +6,15 @@ from paperbark.auth.dependencies import OwnMembershipId
 from paperbark.core.context import Context
 from paperbark.core.pagination import Page
 from paperbark.core.responses import describe_content
-from paperbark.documents import creation, downloads, duplicates, export, page_upload, service
+from paperbark.documents import (
+    creation,
+    downloads,
+    duplicates,
+    export,
+    listing,
+    page_upload,
+    service,
+)
 from paperbark.documents.http import (
     UPLOAD_REQUEST_BODY,
     DocumentId,
@@ -28,12 +36,13 @@ from paperbark.documents.schemas import (
 router = APIRouter(prefix="/firms/{firmId}/documents", tags=["Documents"])
 
 
-@router.get("")
+@router.get("", response_model=Page[DocumentResponse])
 async def list_documents(
     context: Context, membership_id: OwnMembershipId, query: ListQuery
-) -> Page[DocumentResponse]:
+) -> Response:
     """Uploaded documents, descending by `uploadedAt` and `id`."""
-    return await service.list_documents(context, membership_id, query)
+    page_json = await listing.list_documents_as_json(context, membership_id, query)
+    return Response(page_json, media_type="application/json")
 
 
 @router.post("", status_code=201)

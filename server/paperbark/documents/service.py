@@ -6,9 +6,14 @@ from sqlalchemy import func, select
 
 from paperbark.core.context import AppContext
 from paperbark.core.errors import NotFoundError
-from paperbark.core.pagination import Page, fetch_page, restrict_to_page
+from paperbark.core.pagination import Page
+from paperbark.documents.listing import list_documents
 from paperbark.documents.models import Document, DocumentText
-from paperbark.documents.queries import SELECT_DOCUMENTS, build_filter_conditions, is_uploaded_in
+from paperbark.documents.queries import (
+    SELECT_DOCUMENTS,
+    build_filter_conditions,
+    is_uploaded_in,
+)
 from paperbark.documents.schemas import (
     CurrencyTotal,
     DocumentDetailResponse,
@@ -17,19 +22,6 @@ from paperbark.documents.schemas import (
     DocumentResponse,
     DocumentSummaryResponse,
 )
-
-
-async def list_documents(
-    context: AppContext, membership_id: UUID, query: DocumentListQuery
-) -> Page[DocumentResponse]:
-    sort_key = (Document.uploaded_at, Document.id)
-    conditions = build_filter_conditions(membership_id, query)
-    if query.search:
-        # Selecting only ids is an index-only scan, so the table is read for the matches alone.
-        page_ids = restrict_to_page(select(Document.id).where(*conditions), sort_key, query)
-        conditions = [Document.id.in_(page_ids.correlate(None))]
-    statement = SELECT_DOCUMENTS.where(*conditions)
-    return await fetch_page(context.database, DocumentResponse, statement, sort_key, query)
 
 
 async def list_document_details(

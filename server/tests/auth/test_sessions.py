@@ -1,5 +1,6 @@
 import jwt
 import pytest
+from pydantic import SecretStr
 
 from paperbark.auth.models import UserSession
 from paperbark.auth.service import delete_expired_sessions
@@ -47,6 +48,13 @@ async def test_token_without_the_server_signature_returns_401(user, key, algorit
     caller = user.api.with_token(jwt.encode(claims, key, algorithm))
 
     assert get_error(await caller.get("/me")) == (401, "unauthenticated")
+
+
+async def test_used_token_returns_401_under_another_secret_key(start_api, user):
+    await user.api.get_json("/me")
+    api = await start_api(secret_key=SecretStr("k" * 32))
+
+    assert get_error(await user.api.with_server(api).get("/me")) == (401, "unauthenticated")
 
 
 async def test_cleanup_deletes_only_expired_sessions(accounts, database):
