@@ -1,5 +1,6 @@
 """PostgreSQL access. A connection is held for one read or one transaction, never for a request."""
 
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Iterator, Mapping
 from contextlib import asynccontextmanager, contextmanager
@@ -30,6 +31,7 @@ COMMAND_CONNECT_TIMEOUT_SECONDS = 30
 POOL_TIMEOUT_SECONDS = 10
 STATEMENT_TIMEOUT_SECONDS = 15
 CONNECTION_LIFETIME_SECONDS = 300
+MAX_CONCURRENT_BULK_OPERATIONS = 2
 # Connection exception, transaction rollback, insufficient resources, operator intervention.
 _TRANSIENT_SQLSTATE_CLASSES = ("08", "40", "53", "57")
 _PLANNER_SETTINGS = {
@@ -67,6 +69,21 @@ class Database:
         self._session_factory = async_sessionmaker(
             self.engine.execution_options(isolation_level="READ COMMITTED"), expire_on_commit=False
         )
+        self._bulk_semaphore = asyncio.Semaphore(MAX_CONCURRENT_BULK_OPERATIONS)
+
+    @asynccontextmanager
+    async def limit_bulk_operations(self) -> AsyncIterator[None]:
+        """Queue work that arrives in bursts, so that it cannot fill the pool and the event loop.
+
+        The block must wait only for PostgreSQL, never for a client, S3 or Redis.
+        """
+        with _translate_transient_errors():
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self._bulk_semaphore.acquire()
+        try:
+            yield
+        finally:
+            self._bulk_semaphore.release()
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:

@@ -3,7 +3,7 @@
 import logging
 import os
 from collections.abc import AsyncIterator, Callable
-from contextlib import closing, nullcontext
+from contextlib import closing
 from typing import IO, TYPE_CHECKING, Protocol, TypeVar
 
 from anyio import CapacityLimiter, to_thread
@@ -20,14 +20,19 @@ logger = logging.getLogger(__name__)
 
 CHUNK_SIZE_BYTES = 256 * 1024
 MAX_CONCURRENT_S3_CALLS = 32
-# Each large put holds megabytes of buffers, and competes with the event loop for the GIL.
-MAX_CONCURRENT_LARGE_PUTS = 2
+# Each put competes with the event loop for the GIL. Separate limits keep a photo from waiting for
+# large files.
+MAX_CONCURRENT_SMALL_PUTS = 4
+MAX_CONCURRENT_LARGE_PUTS = 1
 LARGE_PUT_BYTES = 2 * 1024 * 1024
 S3_CLIENT_CONFIG = Config(
     connect_timeout=3,
     read_timeout=15,
     retries={"mode": "standard", "total_max_attempts": 2},
     max_pool_connections=MAX_CONCURRENT_S3_CALLS,
+    # S3 then verifies the SHA-256 in the signature. The default, a trailing CRC32, copies each
+    # megabyte several times while holding the GIL.
+    request_checksum_calculation="when_required",
 )
 
 ResultT = TypeVar("ResultT")
@@ -54,13 +59,14 @@ class S3ObjectStorage:
         self._bucket = bucket
         # With its own limiter, a stalled S3 cannot occupy the threads that other work needs.
         self._thread_limiter = CapacityLimiter(MAX_CONCURRENT_S3_CALLS)
+        self._small_put_limiter = CapacityLimiter(MAX_CONCURRENT_SMALL_PUTS)
         self._large_put_limiter = CapacityLimiter(MAX_CONCURRENT_LARGE_PUTS)
 
     async def put_object(self, key: str, file: IO[bytes], content_type: str) -> None:
         is_large = file.seek(0, os.SEEK_END) > LARGE_PUT_BYTES
         file.seek(0)
         # put_object streams the file, whereas upload_fileobj buffers its parts in memory.
-        async with self._large_put_limiter if is_large else nullcontext():
+        async with self._large_put_limiter if is_large else self._small_put_limiter:
             await self._run_in_thread(
                 lambda: self._client.put_object(
                     Bucket=self._bucket,

@@ -19,6 +19,26 @@ from paperbark.retention.policy import calculate_retain_until
 async def create_document(
     context: AppContext, membership_id: UUID, body: DocumentCreate
 ) -> DocumentResponse:
+    async with context.database.limit_bulk_operations():
+        await _store_metadata(context, membership_id, body)
+    return await get_upload_status(context, membership_id, body.id)
+
+
+async def get_upload_status(
+    context: AppContext, membership_id: UUID, document_id: UUID
+) -> DocumentResponse:
+    """Return the document whether or not it is complete."""
+    statement = SELECT_DOCUMENTS.where(
+        Document.id == document_id, Document.membership_id == membership_id
+    )
+    async with context.database.limit_bulk_operations():
+        document = await context.database.fetch_first(DocumentResponse, statement)
+    if document is None:
+        raise NotFoundError("Document")
+    return document
+
+
+async def _store_metadata(context: AppContext, membership_id: UUID, body: DocumentCreate) -> None:
     insert_document = _build_insert(membership_id, body).on_conflict_do_nothing()
     async with context.database.begin() as session:
         is_replay = await session.scalar(insert_document.returning(Document.id)) is None
@@ -32,20 +52,6 @@ async def create_document(
         elif body.ocr_text:
             ciphertext = context.cipher.encrypt_text(body.ocr_text)
             session.add(DocumentText(document_id=body.id, encrypted_ocr_text=ciphertext))
-    return await get_upload_status(context, membership_id, body.id)
-
-
-async def get_upload_status(
-    context: AppContext, membership_id: UUID, document_id: UUID
-) -> DocumentResponse:
-    """Return the document whether or not it is complete."""
-    statement = SELECT_DOCUMENTS.where(
-        Document.id == document_id, Document.membership_id == membership_id
-    )
-    document = await context.database.fetch_first(DocumentResponse, statement)
-    if document is None:
-        raise NotFoundError("Document")
-    return document
 
 
 def _build_insert(membership_id: UUID, body: DocumentCreate) -> Insert:

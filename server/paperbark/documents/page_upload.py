@@ -88,7 +88,8 @@ async def _get_target(
         .outerjoin(DocumentPage, is_page)
         .where(Document.id == document_id, Document.membership_id == membership_id)
     )
-    target = await context.database.fetch_first(_UploadTarget, statement)
+    async with context.database.limit_bulk_operations():
+        target = await context.database.fetch_first(_UploadTarget, statement)
     if target is None:
         raise NotFoundError("Document")
     if page_index >= target.page_count:
@@ -117,7 +118,7 @@ async def _commit_page(
 ) -> None:
     """Record the page. The last one completes the document and fulfils its request."""
     target = upload.target
-    async with context.database.begin() as session:
+    async with context.database.limit_bulk_operations(), context.database.begin() as session:
         membership = await lock_membership(session, target.membership_id)
         document = await session.get(Document, target.document_id, with_for_update=True)
         # Before the status check, so that the caller deletes objects that no cleanup would find.

@@ -11,7 +11,6 @@ from typing import IO
 
 import pypdfium2
 from PIL import Image, ImageOps
-from pillow_heif import register_heif_opener
 from pypdfium2.raw import FPDF_ERR_PASSWORD
 
 IMAGE_THUMBNAIL_EDGE_PIXELS = 480
@@ -59,12 +58,20 @@ def _limit_resources() -> None:
         os.nice(NICENESS)
 
 
+def _render_standard_input(file_kind: str) -> bytes:
+    if file_kind == "pdf":
+        return render_pdf_thumbnail(sys.stdin.buffer)
+    # Imported here, because its codecs would add 6 MiB to the rendering of a PDF.
+    from pillow_heif import register_heif_opener
+
+    register_heif_opener()
+    return render_image_thumbnail(sys.stdin.buffer)
+
+
 def main() -> None:
     _limit_resources()
-    register_heif_opener()
-    render_thumbnail = render_pdf_thumbnail if sys.argv[1] == "pdf" else render_image_thumbnail
     try:
-        sys.stdout.buffer.write(render_thumbnail(sys.stdin.buffer))
+        sys.stdout.buffer.write(_render_standard_input(sys.argv[1]))
     except pypdfium2.PdfiumError as error:
         if error.err_code == FPDF_ERR_PASSWORD:
             sys.exit(PASSWORD_REQUIRED_EXIT_CODE)

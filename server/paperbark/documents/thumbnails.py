@@ -20,8 +20,9 @@ RENDER_TIMEOUT_SECONDS = 10
 # megabytes, so it is decoded in a subprocess.
 MAX_IN_PROCESS_JPEG_PIXELS = 2400 * 2400
 
-_in_process_limiter = CapacityLimiter(2)
-_subprocess_limiter = CapacityLimiter(2)
+# An API process has one core, so more renderers would only take memory: 60 MiB per subprocess.
+_in_process_limiter = CapacityLimiter(1)
+_subprocess_limiter = CapacityLimiter(1)
 
 
 @dataclass(frozen=True)

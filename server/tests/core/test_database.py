@@ -1,7 +1,11 @@
+from contextlib import AsyncExitStack
+
 import asyncpg
 import pytest
 from sqlalchemy import select
 
+from paperbark.core.database import MAX_CONCURRENT_BULK_OPERATIONS
+from paperbark.core.errors import ServiceUnavailableError
 from paperbark.firms.models import Firm
 from tests.support.api import get_error
 from tests.support.server import find_unused_port
@@ -37,3 +41,14 @@ async def test_server_recovers_after_its_connections_are_dropped(database_url, u
     statuses = [(await user.api.get("/me")).status_code for _ in range(2)]
 
     assert statuses in ([503, 200], [200, 200])
+
+
+async def test_bulk_operation_times_out_while_the_limit_is_reached(database, monkeypatch):
+    monkeypatch.setattr("paperbark.core.database.POOL_TIMEOUT_SECONDS", 0.01)
+
+    async with AsyncExitStack() as stack:
+        for _ in range(MAX_CONCURRENT_BULK_OPERATIONS):
+            await stack.enter_async_context(database.limit_bulk_operations())
+
+        with pytest.raises(ServiceUnavailableError):
+            await stack.enter_async_context(database.limit_bulk_operations())

@@ -6,7 +6,7 @@ from paperbark.core.dates import get_current_time
 from paperbark.retention.incomplete_documents import delete_incomplete_documents
 from tests.support.api import get_error, get_invalid_fields
 from tests.support.files import JPEG, OTHER_JPEG, create_image
-from tests.support.server import list_stored_files, raise_unavailable
+from tests.support.server import list_stored_files, raise_unavailable, send_request_head
 
 
 def create_distinct_images(count):
@@ -147,6 +147,20 @@ async def test_no_database_connection_is_held_while_storing(client, database, ru
     await client.upload_document()
 
     assert connection_counts == [0, 0]
+
+
+async def test_stalled_uploads_do_not_block_another_client(client, other_client):
+    path = f"/documents/{(await client.create_document())['id']}/files"
+    content_type = "multipart/form-data; boundary=boundary"
+    stalled_uploads = [
+        asyncio.create_task(send_request_head(client.workspace, path, content_type, 1_000_000))
+        for _ in range(20)
+    ]
+
+    await other_client.upload_document()
+
+    were_still_pending = [upload.cancel() for upload in stalled_uploads]
+    assert all(were_still_pending)
 
 
 @pytest.mark.parametrize("page_index", [-1, 2, "first"])
