@@ -35,7 +35,7 @@ export default defineConfig({
       timeout: 120_000,
     },
     {
-      command: `expo export --platform web --no-minify && serve dist --single --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      command: `expo export --platform web --no-minify && serve dist --single --no-compression --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
       cwd: 'dev/preview',
       env: { EXPO_PUBLIC_API_URL: API_URL, NO_UPDATE_CHECK: '1' },
       url: PREVIEW_URL,

@@ -5,6 +5,7 @@ import { harbourApi, listFirmDocuments } from './support/accountant';
 import { captureFiles, sendDocument } from './support/capture';
 import { createPdf, drawReceipt } from './support/capture-files';
 import { test } from './support/test';
+import { loadTextRecognizer } from './support/text-recognizer';
 
 function drawFuelReceipts(page: Page, count: number) {
   return Promise.all(
@@ -29,7 +30,7 @@ test('40 photos sent offline in six taps reach one request exactly once', async 
   });
   await expect(page.getByRole('button', { name: /^Fuel receipts/ })).toBeVisible();
   const photos = await drawFuelReceipts(page, 40);
-  await page.locator('html[data-text-recognizer=ready]').waitFor();
+  await loadTextRecognizer(page);
   await page.context().setOffline(true);
 
   await captureFiles(page, 'Library', photos);

@@ -8,12 +8,13 @@ import { captureFiles, chooseFiles, sendDocument } from './support/capture';
 import { createPdf, drawReceipt } from './support/capture-files';
 import { API_URL } from './support/environment';
 import { test } from './support/test';
+import { loadTextRecognizer } from './support/text-recognizer';
 
 test('acceptance 5: a photographed receipt is pre-filled and uploaded', async ({
   page,
   client,
 }) => {
-  await page.locator('html[data-text-recognizer=ready]').waitFor();
+  await loadTextRecognizer(page);
   await captureFiles(page, 'Camera', [await drawReceipt(page)]);
   await expect(page.getByRole('textbox', { name: 'Supplier' })).toHaveValue('Northside Hardware');
   await expect(page.getByRole('button', { name: 'Date, 7 Jan 2026' })).toBeVisible();

@@ -36,7 +36,6 @@ test('a message that failed offline arrives once after a tap', async ({
   client,
 }) => {
   await openMessages(page);
-  await page.locator('html[data-text-recognizer=ready]').waitFor();
   await context.setOffline(true);
   await sendMessage(page, 'Will do tonight.');
   const retryButton = page.getByRole('button', { name: 'Not sent – tap to retry' });

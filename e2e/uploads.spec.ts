@@ -8,6 +8,7 @@ import { captureFiles } from './support/capture';
 import { createPdf, drawReceipt, type TestFile } from './support/capture-files';
 import { API_URL } from './support/environment';
 import { test } from './support/test';
+import { loadTextRecognizer } from './support/text-recognizer';
 
 async function sendFile(page: Page, source: 'Library' | 'Files', file: TestFile) {
   await page.getByRole('tab', { name: 'Documents' }).click();
@@ -33,7 +34,7 @@ function computeSha256(content: Buffer) {
 }
 
 test('acceptance 6: a photo sent offline uploads by itself', async ({ page, context, client }) => {
-  await page.locator('html[data-text-recognizer=ready]').waitFor({ state: 'attached' });
+  await loadTextRecognizer(page);
   await context.setOffline(true);
   await sendFile(page, 'Library', await drawReceipt(page));
   await expect(getBadge(page, 'Queued')).toBeVisible();

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { PREVIEW_URL } from './environment';
 import { signInAsNewClient } from './sign-in';
 
 // Chromium itself logs these for the error responses and outages that tests cause.
@@ -13,6 +14,13 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  context: async ({ context }, provideValue) => {
+    await context.addInitScript((previewUrl) => {
+      if (location.origin === previewUrl)
+        localStorage.setItem('preview.deferTextRecognizer', 'true');
+    }, PREVIEW_URL);
+    await provideValue(context);
+  },
   client: async ({ page }, provideValue) => provideValue(await signInAsNewClient(page)),
   consoleCheck: [
     async ({ page }, provideValue) => {

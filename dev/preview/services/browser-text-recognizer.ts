@@ -23,11 +23,16 @@ async function startWorker(): Promise<Worker> {
 
 /** Loads the engine at launch, so that recognition works offline as it does on a phone. */
 export function createBrowserTextRecognizer(): TextRecognizer {
-  const workerPromise = startWorker();
+  let workerPromise: Promise<Worker> | undefined;
+  const getWorker = (): Promise<Worker> => (workerPromise ??= startWorker());
+
+  // Loading takes seconds, so end-to-end tests defer it and send the event when they need it.
+  if (localStorage.getItem('preview.deferTextRecognizer') === null) void getWorker();
+  window.addEventListener('load-text-recognizer', () => void getWorker());
 
   return {
     async recognizeText(imageUri) {
-      const worker = await workerPromise;
+      const worker = await getWorker();
       const { data } = await worker.recognize(imageUri);
       return data.text.split('\n').filter((line) => line.trim() !== '');
     },
