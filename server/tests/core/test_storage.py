@@ -1,4 +1,5 @@
 import asyncio
+import hashlib
 import io
 import threading
 from types import SimpleNamespace
@@ -8,7 +9,7 @@ import boto3
 import pytest
 
 from paperbark.core.errors import ServiceUnavailableError
-from paperbark.core.storage import S3ObjectStorage
+from paperbark.core.storage import S3_CLIENT_CONFIG, S3ObjectStorage
 from paperbark.production import create_storage, verify_bucket_region
 from tests.support.s3 import serve_s3
 from tests.support.settings import create_production_settings
@@ -68,6 +69,21 @@ async def test_object_is_stored_with_server_side_encryption(s3_storage, s3_clien
     await s3_storage.put_object("a/file", io.BytesIO(b"receipt"), "image/jpeg")
 
     assert s3_client.head_object(Bucket=bucket, Key="a/file")["ServerSideEncryption"] == "AES256"
+
+
+async def test_put_sends_the_sha256_for_s3_to_verify(create_bucket_settings, bucket):
+    endpoint_url = str(create_bucket_settings().s3_endpoint_url)
+    client = boto3.Session().client(
+        "s3", region_name="ap-southeast-2", endpoint_url=endpoint_url, config=S3_CLIENT_CONFIG
+    )
+    requests = []
+    client.meta.events.register("before-send.s3", lambda request, **_: requests.append(request))
+
+    await S3ObjectStorage(client, bucket).put_object("a/file", io.BytesIO(b"receipt"), "image/jpeg")
+
+    [request] = requests
+    expected_sha256 = hashlib.sha256(b"receipt").hexdigest()
+    assert request.headers["X-Amz-Content-SHA256"].decode() == expected_sha256
 
 
 async def test_deletion_covers_only_its_prefix(s3_storage, s3_client, bucket):
