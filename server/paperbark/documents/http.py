@@ -9,6 +9,7 @@ from uuid import UUID
 from fastapi import Path, Query, Request
 from fastapi.responses import StreamingResponse
 from starlette.exceptions import HTTPException
+from starlette.formparsers import MultiPartParser
 
 from paperbark.core.errors import FileTooLargeError, parse_input
 from paperbark.documents.downloads import Download
@@ -22,6 +23,9 @@ UPLOAD_REQUEST_BODY = {
     "required": True,
     "content": {"multipart/form-data": {"schema": PageUploadForm.model_json_schema()}},
 }
+
+# Every upload in progress holds this much in memory before it moves to a temporary file.
+MultiPartParser.spool_max_size = 256 * 1024
 
 DocumentId = Annotated[UUID, Path(alias="documentId")]
 PageIndex = Annotated[int, Path(alias="pageIndex", ge=0, lt=MAX_PAGE_COUNT)]
