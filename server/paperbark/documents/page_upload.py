@@ -29,8 +29,8 @@ from paperbark.documents.schemas import DocumentResponse, PageUploadForm
 from paperbark.documents.thumbnails import ThumbnailResult, create_thumbnail
 from paperbark.memberships.service import lock_membership, require_active_status
 
-# Reading a HEIC header loads the whole file, so the limit bounds memory.
-_inspection_limiter = CapacityLimiter(2)
+# Reading a HEIC header loads the whole file, and hashing competes with the event loop for the CPU.
+_inspection_limiter = CapacityLimiter(1)
 
 
 class _UploadTarget(ApiModel):
