@@ -9,8 +9,10 @@ export interface RecordFormat<Value> {
   schema: z.ZodType<Value>;
 }
 
+export class InvalidRecordError extends Error {}
+
 export interface RecordTable<Value> {
-  /** Rejects, and leaves the record in storage, when it does not match the format. */
+  /** Rejects with InvalidRecordError, and keeps the record, when it does not match the format. */
   readRecord: (id: string) => Promise<Value | null>;
   writeRecord: (id: string, value: Value) => Promise<void>;
   removeRecord: (id: string) => Promise<void>;
@@ -28,7 +30,13 @@ export function createRecordTable<Value>(
   return {
     readRecord: async (id) => {
       const json = await table.getItem(id);
-      return json === null ? null : schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
+      if (json === null) return null;
+      try {
+        return schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
+      } catch (cause) {
+        const message = `Record ${tableName}/${id} does not match formatVersion ${formatVersion}`;
+        throw new InvalidRecordError(message, { cause });
+      }
     },
     writeRecord: (id, value) => table.setItem(id, JSON.stringify({ formatVersion, value })),
     removeRecord: table.removeItem,

@@ -55,22 +55,48 @@ it('recovers a file as a draft without a firm after the key-value storage was re
   expect(capture.state.drafts).toMatchObject([{ firm: { id: 'unassigned' }, pages: [{ path }] }]);
 });
 
-describe('with an unreadable record', () => {
+it('restores a draft whole at the launch after a failed read', async () => {
+  await capture.session.restoreSession();
+  await capture.addFiles([capture.createFile('bill.pdf')]);
+  const expectedDrafts = capture.state.drafts;
+  const { storage } = capture.userData;
+  const { getItem } = storage;
+  storage.getItem = (key) =>
+    key.startsWith('drafts/') ? Promise.reject(new Error('I/O error')) : getItem(key);
+  await capture.restart();
+  storage.getItem = getItem;
+
+  await capture.restart();
+
+  expect(capture.state.drafts).toEqual(expectedDrafts);
+  expect(capture.services.fileStorage.listAllPaths()).toHaveLength(1);
+});
+
+describe('with a record that cannot be parsed', () => {
   beforeEach(async () => {
+    await capture.session.restoreSession();
     await capture.addFiles([capture.createFile('first.pdf'), capture.createFile('second.pdf')]);
-    await capture.userData.storage.setItem(
-      `drafts/${capture.firstDraft.id}`,
-      '{"formatVersion":2}',
-    );
+    await capture.userData.storage.setItem(`drafts/${capture.firstDraft.id}`, '{"formatVers');
   });
 
-  it('restores the other drafts', async () => {
+  it('recovers its file as a draft without a firm, beside the other drafts', async () => {
     await capture.restart();
 
-    expect(capture.state.drafts).toMatchObject([{ fileName: 'second.pdf' }]);
+    expect(capture.state.drafts).toMatchObject([
+      { fileName: 'second.pdf' },
+      { firm: { id: 'unassigned' } },
+    ]);
+  });
+
+  it('recovers the file only once', async () => {
+    await capture.restart();
+    await capture.restart();
+
+    expect(capture.state.drafts).toHaveLength(2);
   });
 
   it('deletes no file', async () => {
+    await capture.restart();
     await capture.restart();
 
     expect(capture.services.fileStorage.listAllPaths()).toHaveLength(2);

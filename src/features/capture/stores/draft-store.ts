@@ -7,7 +7,7 @@ import type { DraftFiles } from '@/src/features/capture/lib/draft-files';
 import { getRefusalReason, type Refusal } from '@/src/features/capture/lib/file-inspection';
 import { buildRecoveredDraft } from '@/src/features/capture/lib/recovered-draft';
 import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
-import { createRecordTable } from '@/src/shared/lib/record-table';
+import { createRecordTable, InvalidRecordError } from '@/src/shared/lib/record-table';
 
 const CONSENT_RECORD_ID = 'text';
 const MARKER_RECORD_ID = 'initialized';
@@ -113,7 +113,22 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
     return changeDrafts(ids, (draft) => ({ ...draft, ...changes }));
   }
 
-  /** AsyncStorage replaces a damaged database with an empty one, in which the marker is missing. */
+  /** Resolves to null for a record that cannot be parsed. `reconcileFiles` recovers its files. */
+  async function readDraft(id: string): Promise<Draft | null> {
+    try {
+      return await draftTable.readRecord(id);
+    } catch (error) {
+      if (!(error instanceof InvalidRecordError)) throw error;
+      await markerTable.removeRecord(MARKER_RECORD_ID);
+      await draftTable.removeRecord(id);
+      return null;
+    }
+  }
+
+  /**
+   * The marker shows that no record was lost, so that a file without a record is safe to delete.
+   * AsyncStorage replaces a damaged database with an empty one, which has no marker.
+   */
   async function reconcileFiles(drafts: Draft[]): Promise<void> {
     const allPages = drafts.flatMap(({ pages }) => pages);
     if (await markerTable.readRecord(MARKER_RECORD_ID)) return draftFiles.deleteOrphans(allPages);
@@ -135,14 +150,12 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
       const storedConsent = await consentTable.readRecord(CONSENT_RECORD_ID).catch(() => false);
       setState({ hasTextConsent: storedConsent ?? true });
 
-      const ids = await draftTable.listIds();
-      const records = await Promise.all(
-        ids.map((id) => draftTable.readRecord(id).catch(() => null)),
-      );
-      const drafts = records.filter((record) => record !== null);
+      const reads = await Promise.allSettled((await draftTable.listIds()).map(readDraft));
+      const completedReads = reads.filter((read) => read.status === 'fulfilled');
+      const drafts = completedReads.flatMap(({ value }) => value ?? []);
       setState({ drafts: drafts.sort((first, second) => first.sequence - second.sequence) });
-      // An unreadable record stays in storage, and its files cannot be told from orphans.
-      if (drafts.length === ids.length) await reconcileFiles(drafts).catch(() => null);
+      // The next launch repeats a failed read. Until then, its files cannot be told from orphans.
+      if (completedReads.length === reads.length) await reconcileFiles(drafts).catch(() => null);
     },
 
     updateDraft: (draftId, getChanges) =>
