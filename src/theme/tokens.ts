@@ -16,6 +16,7 @@ export const sizes = { chip: 34, touchTarget: 48, control: 52 } as const;
 export const durationsMs = { short: 120, medium: 200, long: 320 } as const;
 
 export const PRESSED_SCALE = 0.97;
+export const DISABLED_OPACITY = 0.45;
 
 /** Limits text scaling in bars that stay on screen, so that they leave room for the content. */
 export const BAR_MAX_FONT_SCALE = 1.3;

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles } from '@/src/theme/make-styles';
-import { spacing } from '@/src/theme/tokens';
+import { DISABLED_OPACITY, spacing } from '@/src/theme/tokens';
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -14,6 +14,8 @@ interface ScreenProps extends PropsWithChildren {
   decoration?: ReactNode;
   /** When false, the children fill the screen and handle their own padding and scrolling. */
   isScrollable?: boolean;
+  /** Dims the children and makes them ignore input. The header and footer stay active. */
+  isDisabled?: boolean;
   refreshControl?: ReactElement<RefreshControlProps>;
 }
 
@@ -23,6 +25,7 @@ export function Screen({
   footer,
   decoration,
   isScrollable = true,
+  isDisabled = false,
   refreshControl,
   children,
 }: ScreenProps): ReactNode {
@@ -34,22 +37,28 @@ export function Screen({
     <View style={styles.screen}>
       {decoration}
       <View style={{ paddingTop: insets.top }}>{header}</View>
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={spacing.xxxl + (footer ? footerHeight - insets.bottom : 0)}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="interactive"
-          refreshControl={refreshControl}
-          contentContainerStyle={[
-            styles.scrollContent,
-            { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.fixedContent}>{children}</View>
-      )}
+      <View
+        collapsable={false}
+        aria-hidden={isDisabled}
+        style={[styles.body, isDisabled && styles.disabledBody]}
+      >
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={spacing.xxxl + (footer ? footerHeight - insets.bottom : 0)}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="interactive"
+            refreshControl={refreshControl}
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingBottom: spacing.xl + (footer ? 0 : insets.bottom) },
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+      </View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
@@ -72,7 +81,8 @@ const useStyles = makeStyles((colors) => ({
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  fixedContent: { flex: 1 },
+  body: { flex: 1 },
+  disabledBody: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
   footer: {
     gap: spacing.xs,
     paddingTop: spacing.md,

@@ -8,11 +8,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { durationsMs, PRESSED_SCALE } from '@/src/theme/tokens';
+import { DISABLED_OPACITY, durationsMs, PRESSED_SCALE } from '@/src/theme/tokens';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.8;
-const DISABLED_OPACITY = 0.45;
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;

@@ -182,6 +182,20 @@ describe('several receipts', () => {
     expect(screen.getByRole('button', { name: /Highway Roadhouse/ })).toHaveTextContent(/\$64\.00/);
   });
 
+  it('offers no document for editing once Send all has started', async () => {
+    await pickReceipts(app, [RECEIPT_TEXT, TEXT_WITHOUT_TOTAL]);
+    jest.spyOn(app.services.fileStorage, 'copyFile').mockImplementationOnce(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+    });
+    const row = screen.getByRole('button', { name: /Coastal Fuel/ });
+    await pressControl('Send all 2');
+
+    await runAndFlush(() => fireEvent.press(row));
+
+    expect(screen.queryByText('Check details')).not.toBeOnTheScreen();
+    await advanceTime(1000);
+  });
+
   it('reviews the remaining document after the other is discarded', async () => {
     await pickReceipts(app, [RECEIPT_TEXT, TEXT_WITHOUT_TOTAL]);
     await pressControl(/Coastal Fuel/);

@@ -54,6 +54,7 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
   const batch = selectBatch(useFrozenValue(drafts, isEmpty || isBeingQueued), firm.id);
   const items = useReviewItems(batch);
   const documentCount = new Set([...batch.map(({ id }) => id), ...incomingDraftIds]).size;
+  const canAddMore = documentCount < MAX_BATCH_SIZE && !sending.isPending;
   const batchProps = { firm, items, documentCount };
 
   function addDocuments(): void {
@@ -65,11 +66,12 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
       {documentCount > 1 ? (
         <Screen
           isScrollable={false}
+          isDisabled={sending.isPending}
           header={
             <ScreenHeader
               leadingButton="close"
               title={t('capture.batch.title', { documentCount })}
-              action={documentCount < MAX_BATCH_SIZE && <AddMoreButton onPress={addDocuments} />}
+              action={canAddMore && <AddMoreButton onPress={addDocuments} />}
             />
           }
           footer={
@@ -80,6 +82,7 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
         </Screen>
       ) : (
         <Screen
+          isDisabled={sending.isPending}
           header={<ScreenHeader leadingButton="close" title={t('capture.review.title')} />}
           footer={
             <Button

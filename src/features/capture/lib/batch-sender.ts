@@ -48,7 +48,7 @@ export function createBatchSender(dependencies: Dependencies): BatchSender {
   async function enqueueDrafts(drafts: Draft[]): Promise<void> {
     const errors: unknown[] = [];
     for (const { id } of drafts) {
-      // The user can edit or discard a draft until its turn comes.
+      // Text can arrive, or the draft can be discarded, while earlier drafts are queued.
       const draft = draftStore.getDraft(id);
       if (!draft) continue;
       try {
