@@ -112,6 +112,12 @@ describe('incoming share', () => {
       expect(getCreateRequests(app)).toMatchObject([{ path: { firmId: RIDGELINE_FIRM.id } }]);
     });
 
+    it('says that nothing was added when the client closes the sheet', async () => {
+      await pressControl('Close');
+
+      expect(screen.getByText('Nothing was added.')).toBeOnTheScreen();
+    });
+
     it('keeps a share of the same name that arrives before the choice', async () => {
       await runAndFlush(() => sharePdf('water'));
 

@@ -1,21 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useCaptureSession } from '@/src/features/capture/hooks/useCaptureSession';
+import { usePrompt } from '@/src/features/capture/hooks/usePrompt';
 import { Sheet } from '@/src/shared/feedback/Sheet';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
 
 export function GroupingSheet(): ReactNode {
   const { t } = useTranslation();
-  const { isOpen, fileCount, submitAnswer } = useStore(useCaptureSession().groupingPrompt);
+  const { isOpen, fileCount, submitAnswer, dismissPrompt } = usePrompt(
+    useCaptureSession().groupingPrompt,
+  );
 
   return (
     <Sheet
       isOpen={isOpen}
       title={t('capture.grouping.title', { photoCount: fileCount })}
-      onClose={() => submitAnswer(null)}
+      onClose={dismissPrompt}
     >
       <RowGroup>
         <ListRow

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { useCaptureSession } from '@/src/features/capture/hooks/useCaptureSession';
+import { usePrompt } from '@/src/features/capture/hooks/usePrompt';
 import { useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { Sheet } from '@/src/shared/feedback/Sheet';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
@@ -13,10 +13,12 @@ import { FirmRow } from './FirmRow';
 export function ShareFirmSheet(): ReactNode {
   const { t } = useTranslation();
   const workspaces = useWorkspaces();
-  const { isOpen, fileCount, submitAnswer } = useStore(useCaptureSession().firmPrompt);
+  const { isOpen, fileCount, submitAnswer, dismissPrompt } = usePrompt(
+    useCaptureSession().firmPrompt,
+  );
 
   return (
-    <Sheet isOpen={isOpen} title={t('capture.share.title')} onClose={() => submitAnswer(null)}>
+    <Sheet isOpen={isOpen} title={t('capture.share.title')} onClose={dismissPrompt}>
       <Text color="textMuted">{t('capture.share.message', { count: fileCount })}</Text>
       <RowGroup>
         {workspaces.map((firm) => (

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-interface PromptState<Answer> {
+export interface PromptState<Answer> {
   isOpen: boolean;
   /** The number of files that the question is about. */
   fileCount: number;
