@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from collections.abc import AsyncIterator, Iterator, Mapping
-from contextlib import asynccontextmanager, contextmanager
+from contextlib import aclosing, asynccontextmanager, contextmanager
 from typing import Any, TypeAlias, TypeVar
 
 import asyncpg
@@ -43,6 +43,7 @@ _PLANNER_SETTINGS = {
 }
 
 AnySelect: TypeAlias = Select[*tuple[Any, ...]]
+Parameters: TypeAlias = Mapping[str, object]
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
@@ -93,16 +94,20 @@ class Database:
                 yield session
 
     async def execute(
-        self, statement: Executable, parameters: Mapping[str, object] | None = None
+        self, statement: Executable, parameters: Parameters | None = None
     ) -> CursorResult[*tuple[Any, ...]]:
         """Run one statement in one round trip, without BEGIN and COMMIT."""
         with _translate_transient_errors():
-            async with self.engine.connect() as connection:
+            # The connection's own context manager starts a task to shield close() from
+            # cancellation. Outside a transaction close() does no I/O, so it needs no shield.
+            async with aclosing(await self.engine.connect()) as connection:
                 return await connection.execute(statement, parameters)
 
-    async def fetch_all(self, model_type: type[ModelT], statement: AnySelect) -> list[ModelT]:
+    async def fetch_all(
+        self, model_type: type[ModelT], statement: AnySelect, parameters: Parameters | None = None
+    ) -> list[ModelT]:
         """Build a model_type from each row, matching column labels to field names."""
-        result = await self.execute(statement)
+        result = await self.execute(statement, parameters)
         labels = list(map(str, result.keys()))
         return [
             model_type.model_validate(

@@ -177,7 +177,7 @@ def _get_field_error_message(details: ErrorDetails) -> str:
 
 
 def parse_input(input_type: type[InputT], data: object) -> InputT:
-    """Validate input that FastAPI does not parse: socket payloads and the upload form."""
+    """Validate input that FastAPI does not parse, such as a socket payload or the upload form."""
     try:
         return input_type.model_validate(data)
     except ValidationError as error:

@@ -7,8 +7,10 @@ from sqlalchemy import ColumnElement, Date, DateTime, Numeric, Text, case, cast,
 from paperbark.core.database import AnySelect
 from paperbark.core.schemas import ApiModel
 
-_TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
-# asyncpg stores date.min and date.max as infinities, so these cannot be bound parameters.
+# Constants are SQL text, because each bound parameter is processed again on every execution.
+_UTC = text("'UTC'")
+_TIMESTAMP_FORMAT = text("""'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'""")
+# asyncpg stores date.min and date.max as infinities.
 _FINITE_DATES = {
     text("'-infinity'"): text("'0001-01-01'"),
     text("'infinity'"): text("'9999-12-31'"),
@@ -31,8 +33,8 @@ def _format_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
     if isinstance(column.type, Numeric):
         return cast(column, Text)
     if isinstance(column.type, DateTime):
-        timestamp = func.to_char(func.timezone("UTC", column), _TIMESTAMP_FORMAT)
-        return func.replace(timestamp, ".000000", "")
+        timestamp = func.to_char(func.timezone(_UTC, column), _TIMESTAMP_FORMAT)
+        return func.replace(timestamp, text("'.000000'"), text("''"))
     if isinstance(column.type, Date):
         return case(_FINITE_DATES, value=column, else_=column)
     return column

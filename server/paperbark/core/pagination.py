@@ -3,12 +3,12 @@
 import base64
 import json
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import tuple_
+from sqlalchemy import bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from paperbark.core.database import AnySelect, Database
@@ -25,6 +25,8 @@ SortKey = tuple[InstrumentedAttribute[datetime | None], InstrumentedAttribute[UU
 # The bounds keep the conversion to UTC from overflowing on a forged cursor.
 _CursorTime = Annotated[AwareDatetime, Field(gt="1970-01-01T00:00Z", lt="9999-01-01T00:00Z")]
 _TIME_POSITION_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[_CursorTime, UUID])
+# Every row sorts below this position, so the first page and later pages share one statement.
+_FIRST_PAGE_POSITION = (datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
 
 
 class PageQuery(ApiModel):
@@ -50,12 +52,26 @@ def decode_cursor(adapter: TypeAdapter[PositionT], cursor: str) -> PositionT:
         raise ValidationFailedError([field_error]) from error
 
 
-def restrict_to_page(statement: AnySelect, sort_key: SortKey, query: PageQuery) -> AnySelect:
-    """Select the page's rows, descending by sort_key, and the first row of the next page."""
+def restrict_to_page(statement: AnySelect, sort_key: SortKey) -> AnySelect:
+    """Select one page, descending by sort_key. build_page_parameters supplies its parameters."""
+    time_column, id_column = sort_key
+    position = tuple_(
+        bindparam("cursor_time", type_=time_column.type),
+        bindparam("cursor_id", type_=id_column.type),
+    )
+    return (
+        statement.where(tuple_(time_column, id_column) < position)
+        .order_by(time_column.desc(), id_column.desc())
+        .limit(bindparam("row_limit"))
+    )
+
+
+def build_page_parameters(query: PageQuery) -> dict[str, object]:
+    """row_limit includes the first row of the next page, to detect whether that page exists."""
+    cursor_time, cursor_id = _FIRST_PAGE_POSITION
     if query.cursor:
-        position = decode_cursor(_TIME_POSITION_ADAPTER, query.cursor)
-        statement = statement.where(tuple_(*sort_key) < position)
-    return statement.order_by(*(column.desc() for column in sort_key)).limit(query.limit + 1)
+        cursor_time, cursor_id = decode_cursor(_TIME_POSITION_ADAPTER, query.cursor)
+    return {"cursor_time": cursor_time, "cursor_id": cursor_id, "row_limit": query.limit + 1}
 
 
 async def fetch_page(
@@ -66,7 +82,8 @@ async def fetch_page(
     query: PageQuery,
 ) -> Page[ItemT]:
     """Fetch one page, descending by sort_key, whose two columns are fields of item_type."""
-    items = await database.fetch_all(item_type, restrict_to_page(statement, sort_key, query))
+    page_statement = restrict_to_page(statement, sort_key)
+    items = await database.fetch_all(item_type, page_statement, build_page_parameters(query))
     if len(items) <= query.limit:
         return Page(items=items)
     return Page(items=items[:-1], next_cursor=_encode_item_cursor(items[-2], sort_key))

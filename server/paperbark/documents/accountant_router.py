@@ -1,18 +1,19 @@
-from fastapi import APIRouter, Response
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
 
 from paperbark.core.context import Context
+from paperbark.core.openapi import describe_content
 from paperbark.core.pagination import Page
-from paperbark.core.responses import describe_content
 from paperbark.documents import downloads, export, service
 from paperbark.documents.http import (
     DocumentId,
     Filters,
-    ListQuery,
     PageIndex,
     create_download_response,
 )
 from paperbark.documents.models import MimeType
-from paperbark.documents.schemas import DocumentDetailResponse
+from paperbark.documents.schemas import DocumentDetailResponse, DocumentListQuery
 from paperbark.firms.dependencies import ClientMembershipId
 
 router = APIRouter(prefix="/accountant/clients/{userId}/documents", tags=["Accountant"])
@@ -20,7 +21,9 @@ router = APIRouter(prefix="/accountant/clients/{userId}/documents", tags=["Accou
 
 @router.get("")
 async def list_client_documents(
-    context: Context, membership_id: ClientMembershipId, query: ListQuery
+    context: Context,
+    membership_id: ClientMembershipId,
+    query: Annotated[DocumentListQuery, Query()],
 ) -> Page[DocumentDetailResponse]:
     """Complete documents, newest first, also after removal or account deletion."""
     return await service.list_document_details(context, membership_id, query)

@@ -15,7 +15,7 @@ from paperbark.core.errors import FileTooLargeError, parse_input
 from paperbark.documents.downloads import Download
 from paperbark.documents.file_inspection import MAX_FILE_BYTES
 from paperbark.documents.models import MAX_PAGE_COUNT
-from paperbark.documents.schemas import DocumentFilters, DocumentListQuery, PageUploadForm
+from paperbark.documents.schemas import DocumentFilters, PageUploadForm
 
 # The file, and room for the multipart boundaries, part headers and pageIndex.
 MAX_UPLOAD_BODY_BYTES = MAX_FILE_BYTES + 16 * 1024
@@ -30,7 +30,6 @@ MultiPartParser.spool_max_size = 256 * 1024
 DocumentId = Annotated[UUID, Path(alias="documentId")]
 PageIndex = Annotated[int, Path(alias="pageIndex", ge=0, lt=MAX_PAGE_COUNT)]
 Filters = Annotated[DocumentFilters, Query()]
-ListQuery = Annotated[DocumentListQuery, Query()]
 
 
 @asynccontextmanager

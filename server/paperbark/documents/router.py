@@ -4,8 +4,9 @@ from fastapi import APIRouter, Query, Request, Response
 
 from paperbark.auth.dependencies import OwnMembershipId
 from paperbark.core.context import Context
+from paperbark.core.errors import parse_input
+from paperbark.core.openapi import describe_content, describe_query
 from paperbark.core.pagination import Page
-from paperbark.core.responses import describe_content
 from paperbark.documents import (
     creation,
     downloads,
@@ -19,7 +20,6 @@ from paperbark.documents.http import (
     UPLOAD_REQUEST_BODY,
     DocumentId,
     Filters,
-    ListQuery,
     PageIndex,
     create_download_response,
     read_upload_form,
@@ -28,6 +28,7 @@ from paperbark.documents.models import MimeType
 from paperbark.documents.schemas import (
     DocumentCreate,
     DocumentDetailResponse,
+    DocumentListQuery,
     DocumentResponse,
     DocumentSummaryResponse,
     DuplicateQuery,
@@ -36,11 +37,13 @@ from paperbark.documents.schemas import (
 router = APIRouter(prefix="/firms/{firmId}/documents", tags=["Documents"])
 
 
-@router.get("", response_model=Page[DocumentResponse])
+@router.get("", response_model=Page[DocumentResponse], **describe_query(DocumentListQuery))
 async def list_documents(
-    context: Context, membership_id: OwnMembershipId, query: ListQuery
+    context: Context, membership_id: OwnMembershipId, request: Request
 ) -> Response:
     """Uploaded documents, descending by `uploadedAt` and `id`."""
+    # FastAPI inspects a Query model's annotations on every request: a tenth of this route's time.
+    query = parse_input(DocumentListQuery, dict(request.query_params))
     page_json = await listing.list_documents_as_json(context, membership_id, query)
     return Response(page_json, media_type="application/json")
 

@@ -7,8 +7,8 @@ from fastapi.responses import HTMLResponse
 from paperbark.auth.dependencies import CurrentSession
 from paperbark.core.context import Context
 from paperbark.core.locale import DEFAULT_LOCALE, Locale
+from paperbark.core.openapi import describe_content
 from paperbark.core.pagination import Page
-from paperbark.core.responses import describe_content
 from paperbark.invitations import service
 from paperbark.invitations.link_page import render_link_page
 from paperbark.invitations.schemas import InvitationResponse

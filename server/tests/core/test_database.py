@@ -1,8 +1,9 @@
 from contextlib import AsyncExitStack
 
+import anyio
 import asyncpg
 import pytest
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from paperbark.core.database import MAX_CONCURRENT_BULK_OPERATIONS
 from paperbark.core.errors import ServiceUnavailableError
@@ -22,6 +23,13 @@ async def test_transaction_rolls_back_on_an_exception(database):
         await insert_firm_and_fail()
 
     assert (await database.execute(select(Firm))).all() == []
+
+
+async def test_cancelled_statement_releases_its_connection(database):
+    with anyio.move_on_after(0.1):
+        await database.execute(select(func.pg_sleep(60)))
+
+    assert database.engine.pool.checkedout() == 0
 
 
 async def test_unreachable_database_returns_503(start_api, user):
