@@ -1,6 +1,5 @@
 import io
 from collections.abc import Mapping
-from datetime import timedelta
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
@@ -9,8 +8,8 @@ from sqlalchemy import update
 from dev.seed.accounts import SAMPLE_BUSINESS_NUMBER
 from dev.seed.paperwork import render_files
 from dev.seed.purchases import Purchase
+from dev.seed.timestamps import get_past_time
 from paperbark.core.context import AppContext
-from paperbark.core.dates import get_current_time
 from paperbark.documents.creation import create_document
 from paperbark.documents.models import Document, MimeType
 from paperbark.documents.page_upload import upload_page
@@ -43,7 +42,7 @@ async def seed_document(
         form = PageUploadForm(page_index=page_index, file=UploadFile(io.BytesIO(content)))
         await upload_page(context, membership_id, body.id, form)
 
-    uploaded_at = get_current_time() - timedelta(days=purchase.age_days - 2, hours=2)
+    uploaded_at = get_past_time(purchase.age_days - 2, "09:14")
     await context.database.execute(
         update(Document)
         .where(Document.id == body.id)
