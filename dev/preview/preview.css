@@ -9,6 +9,17 @@
   field-sizing: content;
 }
 
+/* On a phone, a word that is wider than its row breaks. */
+#root [dir='auto'] {
+  min-width: 0;
+}
+
+/* A phone's fallback font for Chinese takes the weight of the requested font. */
+#root :is([style*='_700Bold'], [style*='_800ExtraBold']) {
+  font-weight: 700;
+  font-synthesis: none;
+}
+
 * {
   /* Font hinting on Linux makes word spacing uneven. */
   text-rendering: geometricPrecision;

@@ -16,23 +16,26 @@ interface BannerProps {
   icon: IconName;
   tone: Tone;
   action?: { label: string; onPress: () => void };
+  /** Puts the action under the message, which a long label would otherwise narrow. */
+  isStacked?: boolean;
 }
 
-export function Banner({ message, icon, tone, action }: BannerProps): ReactNode {
+export function Banner({ message, icon, tone, action, isStacked = false }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const flexBasis = isStacked ? '100%' : MIN_MESSAGE_WIDTH * fontScale;
   useAnnouncement(message);
 
   return (
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <View style={[styles.content, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+      <View style={[styles.content, { flexBasis }]}>
         <Icon name={icon} size={20} color={tone} />
         <Text variant="label" color={tone} style={styles.message}>
           {message}
         </Text>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
+        <Touchable onPress={action.onPress} style={[styles.action, isStacked && styles.stackedAction]}>
           <Text variant="label" color={tone} isBold style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -66,5 +69,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
+  stackedAction: { marginTop: -spacing.lg },
   actionLabel: { textDecorationLine: 'underline' },
 });

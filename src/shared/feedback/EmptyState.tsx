@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/src/shared/hooks/useIsLargeText';
 import type { IconName } from '@/src/shared/ui/Icon';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme/tokens';
@@ -17,11 +18,13 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Centres itself in the available height. The children are the next action. */
 export function EmptyState({ icon, title, detail, message, children }: EmptyStateProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <View style={styles.container}>
-      <ReceiptIllustration icon={icon} />
+      {!isLargeText && <ReceiptIllustration icon={icon} />}
       <View style={styles.text}>
-        <Text role="heading" variant="title" align="center" style={styles.title}>
+        <Text role="heading" variant="title" align="center" style={!isLargeText && styles.title}>
           {title}
         </Text>
         {detail}

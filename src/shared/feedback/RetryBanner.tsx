@@ -5,13 +5,12 @@ import { getErrorMessage } from '@/src/shared/lib/error-message';
 
 import { Banner } from './Banner';
 
-export function RetryBanner({
-  error,
-  onRetry,
-}: {
+export interface RetryBannerProps {
   error: unknown;
   onRetry: () => void;
-}): ReactNode {
+}
+
+export function RetryBanner({ error, onRetry }: RetryBannerProps): ReactNode {
   const { t } = useTranslation();
 
   return (

@@ -19,7 +19,7 @@ export function Badge({ label, icon, tone }: BadgeProps): ReactNode {
 
   return (
     <View style={[styles.badge, { backgroundColor: colors[`${tone}Tint`] }]}>
-      <Icon name={icon} size={14} color={tone} />
+      <Icon name={icon} size={14} color={tone} isScaledWithText />
       <Text variant="caption" color={tone} isBold style={styles.label}>
         {label}
       </Text>

@@ -29,7 +29,7 @@ export function Chip({ label, onPress, icon, isSelected }: ChipProps): ReactNode
       style={styles.target}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
-        {icon && <Icon name={icon} size={16} color={contentColor} />}
+        {icon && <Icon name={icon} size={16} color={contentColor} isScaledWithText />}
         <Text variant="label" color={contentColor} isBold style={styles.label}>
           {label}
         </Text>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Workspace } from '@/src/features/workspaces/lib/workspace';
+import { useIsLargeText } from '@/src/shared/hooks/useIsLargeText';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { ListRow } from '@/src/shared/ui/ListRow';
 
@@ -11,11 +12,13 @@ interface FirmRowProps {
 }
 
 export function FirmRow({ firm, description, onPress }: FirmRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <ListRow
       title={firm.name}
       description={description}
-      leading={<Avatar name={firm.name} imageUrl={firm.logoUrl} />}
+      leading={!isLargeText && <Avatar name={firm.name} imageUrl={firm.logoUrl} />}
       onPress={onPress}
     />
   );

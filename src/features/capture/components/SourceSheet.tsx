@@ -41,6 +41,7 @@ export function SourceSheet(): ReactNode {
         <Banner
           tone="warning"
           icon="camera-off-outline"
+          isStacked
           message={t('capture.sources.cameraDenied')}
           action={{
             label: t('capture.sources.openSettings'),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/src/api/api-error';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
-import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { LoadFailure } from '@/src/shared/feedback/LoadFailure';
 import { Skeleton, SkeletonBlock } from '@/src/shared/feedback/Skeleton';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
@@ -31,18 +31,19 @@ export function DocumentFallback({ error, onRetry }: DocumentFallbackProps): Rea
           <SkeletonBlock height={160} />
         </Skeleton>
       )}
-      {error !== null && !isNotFound && <RetryBanner error={error} onRetry={onRetry} />}
+      {error !== null && !isNotFound && <LoadFailure error={error} onRetry={onRetry} />}
       {isNotFound && (
-        <EmptyState
+        <>
+<EmptyState
           icon="magnify"
           title={t('documents.detail.notFoundTitle')}
           message={t('documents.detail.notFoundMessage')}
-        >
+        />
           <Button
             label={t('documents.detail.notFoundAction')}
             onPress={() => router.dismissTo('/documents')}
           />
-        </EmptyState>
+        </>
       )}
     </Screen>
   );

@@ -10,6 +10,7 @@ import {
   buildRowItems,
   type ListItem,
 } from '@/src/features/documents/lib/list-items';
+import { NotLoadedState } from '@/src/shared/feedback/NotLoadedState';
 import { PullToRefresh } from '@/src/shared/feedback/PullToRefresh';
 import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
 import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
@@ -65,7 +66,8 @@ export function DocumentList({
 
   function renderFooter(): ReactNode {
     if (!isLoaded && isOffline) return <OfflineListNote onRetry={refreshItems} />;
-    if (!isLoaded) return refreshError ? null : <DocumentListSkeleton />;
+    if (!isLoaded && !refreshError) return <DocumentListSkeleton />;
+    if (!isLoaded) return entries.length === 0 ? <NotLoadedState /> : null;
     if (loadMoreError) {
       return <RetryBanner error={loadMoreError} onRetry={() => void loadMoreItems()} />;
     }

@@ -17,6 +17,7 @@ import { spacing } from '@/src/theme/tokens';
 // With less room for the text than this, the amount or badge beside it moves to its own line.
 const MIN_TITLE_WIDTH = 100;
 const MIN_DESCRIPTION_WIDTH = 72;
+const AMOUNT_MAX_FONT_SCALE = 1.5;
 
 interface DocumentRowProps {
   document: DocumentFields;
@@ -56,7 +57,7 @@ export function DocumentRow({
             {getDocumentTitle(document, t)}
           </Text>
           {total !== null && (
-            <Text isBold isTabular style={styles.trailing}>
+            <Text isBold isTabular numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE} style={styles.trailing}>
               {total}
             </Text>
           )}

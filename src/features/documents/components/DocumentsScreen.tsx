@@ -21,7 +21,12 @@ import { PeriodFilter } from './PeriodFilter';
 import { ResultSummary } from './ResultSummary';
 import { SearchField } from './SearchField';
 
-export function DocumentsScreen({ onCapture }: { onCapture: () => void }): ReactNode {
+interface DocumentsScreenProps {
+  notices: ReactNode;
+  onCapture: () => void;
+}
+
+export function DocumentsScreen({ notices, onCapture }: DocumentsScreenProps): ReactNode {
   const { t } = useTranslation();
   const workspace = useCurrentWorkspace();
   const [searchText, setSearchText] = useState('');
@@ -51,6 +56,7 @@ export function DocumentsScreen({ onCapture }: { onCapture: () => void }): React
         </View>
         <CategoryFilter value={category} onChange={setCategory} />
       </View>
+      {notices}
       <UnsentBanner firmId={workspace.id} />
       {list.entries.some(({ job }) => job === null) && (
         <ResultSummary

@@ -28,9 +28,7 @@ export function PageImage(props: PageImageProps): ReactNode {
   if (source === undefined) return null;
   if (source === null) {
     return (
-      <Placeholder icon={isPdf ? 'file-pdf-box' : 'image-off-outline'}>
-        {t('documents.pages.noPreview')}
-      </Placeholder>
+      <Placeholder icon={isPdf ? 'file-pdf-box' : 'image-off-outline'} message={t('documents.pages.noPreview')} />
     );
   }
   return <SourceImage key={source.uri} source={source} {...props} />;
@@ -51,7 +49,14 @@ function SourceImage({
   });
 
   if (status === 'failed') {
-    return <Placeholder icon="image-off-outline">{t('documents.pages.loadFailed')}</Placeholder>;
+    // A preview needs no button: a press opens the viewer, which loads the page again.
+    return (
+      <Placeholder icon="image-off-outline" message={t('documents.pages.loadFailed')}>
+        {variant === 'zoomable' && (
+          <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={() => setStatus('loading')} />
+        )}
+      </Placeholder>
+    );
   }
   return (
     <View style={styles.page}>
@@ -80,13 +85,14 @@ function SourceImage({
   );
 }
 
-function Placeholder({ icon, children }: PropsWithChildren<{ icon: IconName }>): ReactNode {
+function Placeholder({ icon, message, children }: PropsWithChildren<{ icon: IconName; message: string }>): ReactNode {
   return (
     <View style={styles.page}>
       <Icon name={icon} size={56} color="primary" />
       <Text color="textMuted" align="center">
-        {children}
+        {message}
       </Text>
+      {children}
     </View>
   );
 }

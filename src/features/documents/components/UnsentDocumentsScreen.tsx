@@ -32,13 +32,14 @@ export function UnsentDocumentsScreen(): ReactNode {
       {jobs.length > 0 ? (
         <Text color="textMuted">{t('documents.unsent.message')}</Text>
       ) : (
-        <EmptyState
+        <>
+<EmptyState
           icon="check"
           title={t('documents.unsent.emptyTitle')}
           message={t('documents.unsent.emptyMessage')}
-        >
-          <Button label={t('common.done')} onPress={navigateBack} style={styles.doneButton} />
-        </EmptyState>
+        />
+          <Button label={t('common.done')} onPress={navigateBack} />
+        </>
       )}
       {jobs.map((job) => (
         <UnsentDocumentCard key={job.document.id} job={job} />
@@ -72,5 +73,4 @@ function UnsentDocumentCard({ job }: { job: UploadJob }): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs },
   reason: { paddingBottom: spacing.md },
-  doneButton: { minWidth: 160 },
 });

@@ -7,7 +7,7 @@ import { InvitationSkeleton } from '@/src/features/workspaces/components/Invitat
 import { InvitationsScreen } from '@/src/features/workspaces/components/InvitationsScreen';
 import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
 import { useInvitations, useWorkspaceStores } from '@/src/features/workspaces/hooks/useWorkspaces';
-import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { LoadFailure } from '@/src/shared/feedback/LoadFailure';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
 
@@ -34,7 +34,7 @@ export function StartScreen(): ReactNode {
     <Screen header={<ScreenHeader leadingButton="none" action={<SettingsButton />} />}>
       <UnsentWorkNotices />
       {error ? (
-        <RetryBanner error={error} onRetry={() => void refreshLists()} />
+        <LoadFailure error={error} onRetry={() => void refreshLists()} />
       ) : (
         <InvitationSkeleton />
       )}

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { useOpenCapture } from '@/src/features/capture/hooks/useOpenCapture';
 import { useUnreadMessageCount } from '@/src/features/messages/hooks/useUnreadMessageCount';
+import { useFailedJobCount } from '@/src/features/uploads/hooks/useUploads';
 import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { playHaptic } from '@/src/shared/lib/haptics';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -30,7 +31,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const isWide = useWindowDimensions().width >= MIN_WIDE_LAYOUT_WIDTH;
   const setTabBarHeight = use(BottomTabBarHeightCallbackContext);
   const openCapture = useOpenCapture();
-  const unreadCount = useUnreadMessageCount(useCurrentWorkspace().id);
+  const firmId = useCurrentWorkspace().id;
+  const failedCount = useFailedJobCount(firmId);
+  const unreadCount = useUnreadMessageCount(firmId);
+  const badges = {
+    requests: undefined,
+    documents: { count: failedCount, description: t('home.failedUploads', { count: failedCount }) },
+    messages: { count: unreadCount, description: t('home.unreadMessages', { count: unreadCount }) },
+  };
   const selectedName = state.routes[state.index]?.name;
 
   return (
@@ -45,7 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             label={t(`home.tabs.${name}`)}
             icon={name === selectedName ? icon : `${icon}-outline`}
             isSelected={name === selectedName}
-            unreadCount={name === 'messages' ? unreadCount : 0}
+            badge={badges[name]}
             onPress={() => {
               playHaptic('light');
               navigation.navigate(name);

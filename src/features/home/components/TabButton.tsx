@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -15,7 +14,8 @@ interface TabButtonProps {
   label: string;
   icon: IconName;
   isSelected: boolean;
-  unreadCount: number;
+  /** Shown when `count` is above zero. A screen reader reads `description` instead. */
+  badge?: { count: number; description: string };
   onPress: () => void;
 }
 
@@ -23,12 +23,12 @@ export function TabButton({
   label,
   icon,
   isSelected,
-  unreadCount,
+  badge,
   onPress,
 }: TabButtonProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'textMuted';
+  const hasBadge = badge !== undefined && badge.count > 0;
   const indicatorStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isSelected ? 1 : 0, { duration: durationsMs.medium }),
     transform: [{ scaleX: withTiming(isSelected ? 1 : 0.6, { duration: durationsMs.medium }) }],
@@ -38,9 +38,7 @@ export function TabButton({
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={
-        unreadCount > 0 ? `${label}, ${t('home.unreadMessages', { count: unreadCount })}` : label
-      }
+      aria-label={hasBadge ? `${label}, ${badge.description}` : label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
       onPress={onPress}
@@ -49,10 +47,10 @@ export function TabButton({
       <View style={styles.iconArea}>
         <Animated.View style={[styles.indicator, indicatorStyle]} />
         <Icon name={icon} color={color} />
-        {unreadCount > 0 && (
+        {hasBadge && (
           <View style={styles.count}>
             <Text variant="caption" color="onDanger" isBold maxFontSizeMultiplier={1}>
-              {unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : unreadCount}
+              {badge.count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : badge.count}
             </Text>
           </View>
         )}

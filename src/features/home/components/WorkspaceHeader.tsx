@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
 import { useCurrentWorkspace, useWorkspaces } from '@/src/features/workspaces/hooks/useWorkspaces';
@@ -12,15 +12,20 @@ import { BAR_MAX_FONT_SCALE, sizes, spacing } from '@/src/theme/tokens';
 
 import { WorkspaceSheet } from './WorkspaceSheet';
 
+/** At the default text size. On a narrower screen, the firm's name needs the avatar's space. */
+const MIN_WIDTH_WITH_AVATAR = 360;
+
 export function WorkspaceHeader(): ReactNode {
   const { t } = useTranslation();
   const workspace = useCurrentWorkspace();
   const canSwitch = useWorkspaces().length > 1;
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatar = width >= MIN_WIDTH_WITH_AVATAR * fontScale;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const firmSummary = (
     <>
-      <Avatar name={workspace.name} imageUrl={workspace.logoUrl} />
+      {hasAvatar && <Avatar name={workspace.name} imageUrl={workspace.logoUrl} />}
       <View style={styles.text}>
         <View style={styles.nameRow}>
           <Text

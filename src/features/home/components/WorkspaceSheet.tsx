@@ -10,6 +10,7 @@ import {
 import type { Workspace } from '@/src/features/workspaces/lib/workspace';
 import { Sheet } from '@/src/shared/feedback/Sheet';
 import { RadioRow } from '@/src/shared/forms/RadioRow';
+import { useIsLargeText } from '@/src/shared/hooks/useIsLargeText';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
 
@@ -49,6 +50,7 @@ function WorkspaceRow({
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const currentWorkspace = useOptionalCurrentWorkspace();
   const unreadCount = useUnreadMessageCount(workspace.id);
 
@@ -56,7 +58,7 @@ function WorkspaceRow({
     <RadioRow
       title={workspace.name}
       description={unreadCount > 0 ? t('home.unreadMessages', { count: unreadCount }) : undefined}
-      leading={<Avatar name={workspace.name} imageUrl={workspace.logoUrl} />}
+      leading={!isLargeText && <Avatar name={workspace.name} imageUrl={workspace.logoUrl} />}
       isSelected={workspace.id === currentWorkspace?.id}
       onPress={onPress}
     />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useProfileState } from '@/src/features/profile/hooks/useProfile';
-import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { LoadFailure } from '@/src/shared/feedback/LoadFailure';
 import { Skeleton, SkeletonBlock } from '@/src/shared/feedback/Skeleton';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
@@ -21,7 +21,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen header={<ScreenHeader title={t('profile.title')} />}>
       {loadError ? (
-        <RetryBanner error={loadError} onRetry={() => void refreshProfile()} />
+        <LoadFailure error={loadError} onRetry={() => void refreshProfile()} />
       ) : (
         <Skeleton>
           {SKELETON_LABEL_WIDTHS.map((labelWidth) => (

@@ -7,7 +7,7 @@ import { useRequests } from '@/src/features/requests/hooks/useRequests';
 import { useUnsentRequestDocumentCount } from '@/src/features/requests/hooks/useUnsentRequestDocumentCount';
 import { useCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
-import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { LoadFailure } from '@/src/shared/feedback/LoadFailure';
 import { Skeleton, SkeletonBlock } from '@/src/shared/feedback/Skeleton';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
@@ -63,7 +63,7 @@ function RequestPlaceholder(): ReactNode {
   const workspace = useCurrentWorkspace();
   const { isLoaded, refreshError, refreshItems } = useRequests(workspace.id);
 
-  if (refreshError) return <RetryBanner error={refreshError} onRetry={() => void refreshItems()} />;
+  if (refreshError) return <LoadFailure error={refreshError} onRetry={() => void refreshItems()} />;
   if (!isLoaded) {
     return (
       <Skeleton>

@@ -24,6 +24,13 @@ export function useUnsentDocumentCount(): number {
   return useStore(useUploadQueue().store, (state) => state.jobs.length);
 }
 
+export function useFailedJobCount(firmId: string): number {
+  return useStore(
+    useUploadQueue().store,
+    ({ jobs }) => jobs.filter(({ firm, state }) => firm.id === firmId && state === 'failed').length,
+  );
+}
+
 /** Returns a fraction from 0 to 1. */
 export function useUploadProgress(jobId: string): number {
   return useStore(useUploadQueue().store, (state) => state.progressByJobId[jobId] ?? 0);

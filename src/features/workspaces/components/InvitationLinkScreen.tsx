@@ -6,7 +6,7 @@ import { useApi } from '@/src/api/api-context';
 import { hasErrorCode } from '@/src/api/api-error';
 import { useWorkspaces, useWorkspaceStores } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { EmptyState } from '@/src/shared/feedback/EmptyState';
-import { RetryBanner } from '@/src/shared/feedback/RetryBanner';
+import { LoadFailure } from '@/src/shared/feedback/LoadFailure';
 import { useAsyncValue } from '@/src/shared/hooks/useAsyncValue';
 import { Screen } from '@/src/shared/layout/Screen';
 import { ScreenHeader } from '@/src/shared/layout/ScreenHeader';
@@ -52,11 +52,18 @@ function LinkedInvitation({ invitationId }: { invitationId: string }): ReactNode
       </>
     );
   }
-  if (error) return <RetryBanner error={error} onRetry={reload} />;
+  if (error) return <LoadFailure error={error} onRetry={reload} />;
   if (!invitation) return <InvitationSkeleton />;
 
   const workspace = workspaces.find(({ id }) => id === invitation.firm.id);
-  if (!workspace) return <InvitationList invitations={[invitation]} onDeclined={navigateBack} />;
+  if (!workspace) {
+    return (
+      <>
+        <InvitationList invitations={[invitation]} onDeclined={navigateBack} />
+        {invitation.status !== 'pending' && <Button label={t('common.continue')} onPress={navigateBack} />}
+      </>
+    );
+  }
   return (
     <>
       <EmptyState
