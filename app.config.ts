@@ -46,7 +46,7 @@ const config: ExpoConfig = {
     './plugins/with-data-extraction-rules.ts',
     './plugins/with-minimal-permissions.ts',
     './plugins/with-share-extension-name.ts',
-    './plugins/with-stale-share-filter.ts',
+    './plugins/with-stale-intent-filter.ts',
     './plugins/with-text-recognition-model.ts',
     ['expo-router', { sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: false }],

@@ -92,7 +92,11 @@ describe('Android', () => {
 
   it('downloads the text recognition model at installation', () => {
     expect(application?.['meta-data']).toContainEqual({
-      $: { 'android:name': 'com.google.mlkit.vision.DEPENDENCIES', 'android:value': 'ocr' },
+      $: {
+        'android:name': 'com.google.mlkit.vision.DEPENDENCIES',
+        'android:value': 'ocr',
+        'tools:replace': 'android:value',
+      },
     });
   });
 
