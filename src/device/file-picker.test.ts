@@ -1,13 +1,17 @@
+import { reloadAppAsync } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { nativeFilePicker } from './file-picker';
 import { isSystemScreenOpen } from './system-screens';
 
+jest.mock('expo', () => ({ ...jest.requireActual<object>('expo'), reloadAppAsync: jest.fn() }));
 jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 
 const imagePicker = jest.mocked(ImagePicker);
+const MAX_COUNT = 50;
 const CANCELLATION = { canceled: true, assets: null } as const;
 const PHOTO_URI = 'file:///cache/1.heic';
 const PHOTO_RESULT: ImagePicker.ImagePickerResult = {
@@ -61,7 +65,9 @@ it('picks library photos while the camera is denied', async () => {
   setCameraPermission(false);
   imagePicker.launchImageLibraryAsync.mockResolvedValue(PHOTO_RESULT);
 
-  expect(await nativeFilePicker.pickPhotos()).toEqual([{ uri: PHOTO_URI, name: 'IMG_1.heic' }]);
+  expect(await nativeFilePicker.pickPhotos(MAX_COUNT)).toEqual([
+    { uri: PHOTO_URI, name: 'IMG_1.heic' },
+  ]);
 });
 
 it('returns picked files with their original names', async () => {
@@ -76,14 +82,14 @@ it('returns picked files with their original names', async () => {
 it.each(['pickPhotos', 'pickFiles'] as const)(
   '%s returns no files when cancelled',
   async (method) => {
-    expect(await nativeFilePicker[method]()).toEqual([]);
+    expect(await nativeFilePicker[method](MAX_COUNT)).toEqual([]);
   },
 );
 
 it.each(['takePhoto', 'pickPhotos', 'pickFiles'] as const)(
   '%s counts as a system screen',
   async (method) => {
-    const picking = nativeFilePicker[method]();
+    const picking = nativeFilePicker[method](MAX_COUNT);
     const isOpenWhilePicking = isSystemScreenOpen();
     await picking;
 
@@ -91,17 +97,51 @@ it.each(['takePhoto', 'pickPhotos', 'pickFiles'] as const)(
   },
 );
 
-it('recovers the photo that was pending when the process ended', async () => {
-  imagePicker.getPendingResultAsync.mockResolvedValue(PHOTO_RESULT);
+describe('pending photos', () => {
+  function writeCameraFile(content: string) {
+    const file = new File(Paths.cache, 'ImagePicker/photo.jpg');
+    file.create({ intermediates: true, overwrite: true });
+    file.write(content);
+    return file;
+  }
 
-  expect(await nativeFilePicker.getPendingPhotos()).toMatchObject([{ uri: PHOTO_URI }]);
+  it('returns a photo that the camera wrote after the process was killed', () => {
+    const { uri } = writeCameraFile('receipt');
+
+    expect(nativeFilePicker.getPendingPhotos()).toEqual([{ uri, name: null }]);
+  });
+
+  it('ignores the empty file of a camera that was cancelled', () => {
+    writeCameraFile('');
+
+    expect(nativeFilePicker.getPendingPhotos()).toEqual([]);
+  });
+
+  it('deletes the files', () => {
+    const file = writeCameraFile('receipt');
+
+    nativeFilePicker.deletePendingPhotos();
+
+    expect(file.exists).toBe(false);
+  });
 });
 
-it.each([null, { code: 'ERR_FAILED', message: 'Failed' }])(
-  'recovers no photo from %j',
-  async (result) => {
-    imagePicker.getPendingResultAsync.mockResolvedValue(result);
+describe('reloadAppIfBlocked', () => {
+  beforeEach(() => jest.mocked(reloadAppAsync).mockClear());
 
-    expect(await nativeFilePicker.getPendingPhotos()).toEqual([]);
-  },
-);
+  it('does nothing after a picker has returned', async () => {
+    await nativeFilePicker.takePhoto();
+
+    await nativeFilePicker.reloadAppIfBlocked();
+
+    expect(reloadAppAsync).not.toHaveBeenCalled();
+  });
+
+  it('reloads while a picker has not returned', async () => {
+    const picking = nativeFilePicker.takePhoto();
+
+    await Promise.all([nativeFilePicker.reloadAppIfBlocked(), picking]);
+
+    expect(reloadAppAsync).toHaveBeenCalled();
+  });
+});

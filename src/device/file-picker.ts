@@ -1,4 +1,6 @@
+import { reloadAppAsync } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { trackSystemScreen } from './system-screens';
@@ -11,13 +13,19 @@ export interface PickedFile {
 
 export type CameraResult = { status: 'denied' } | { status: 'granted'; files: PickedFile[] };
 
-/** Each method resolves with no files when the user cancels. */
+/** Each picker resolves with no files when the user cancels. */
 export interface FilePicker {
   takePhoto: () => Promise<CameraResult>;
-  pickPhotos: () => Promise<PickedFile[]>;
+  pickPhotos: (maxCount: number) => Promise<PickedFile[]>;
   pickFiles: () => Promise<PickedFile[]>;
-  /** Resolves to the photos that were being picked when Android ended the app's process. */
-  getPendingPhotos: () => Promise<PickedFile[]>;
+  /** Returns the photos picked since `deletePendingPhotos`, also by an earlier process. */
+  getPendingPhotos: () => PickedFile[];
+  deletePendingPhotos: () => void;
+  /**
+   * Reloads the app if a picker has not returned. When Android destroys the activity behind a
+   * picker, that call never settles, and the native module ignores every later one.
+   */
+  reloadAppIfBlocked: () => Promise<void>;
 }
 
 const FILE_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic', 'image/heif'];
@@ -25,8 +33,24 @@ const FILE_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic', 
 // At full quality the picker copies each photo without decoding it. ImageEditor compresses it.
 const PHOTO_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: 'images', quality: 1 };
 
-function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
+let isPickerOpen = false;
+
+async function trackPicker<Result>(openPicker: () => Promise<Result>): Promise<Result> {
+  isPickerOpen = true;
+  try {
+    return await trackSystemScreen(openPicker);
+  } finally {
+    isPickerOpen = false;
+  }
+}
+
+/**
+ * Android's camera app writes to this directory itself. `getPendingResultAsync` is no substitute:
+ * Expo saves the state that it needs in onDestroy, which does not run when a process is killed.
+ */
+function listPhotoFiles(): File[] {
+  const directory = new Directory(Paths.cache, 'ImagePicker');
+  return directory.exists ? directory.list().filter((entry) => entry instanceof File) : [];
 }
 
 async function launchCamera(): Promise<CameraResult> {
@@ -52,28 +76,37 @@ async function launchCamera(): Promise<CameraResult> {
 }
 
 export const nativeFilePicker: FilePicker = {
-  takePhoto: () => trackSystemScreen(launchCamera),
+  takePhoto: () => trackPicker(launchCamera),
 
-  async pickPhotos() {
-    const result = await trackSystemScreen(() =>
+  async pickPhotos(maxCount) {
+    const { assets } = await trackPicker(() =>
       ImagePicker.launchImageLibraryAsync({
         ...PHOTO_OPTIONS,
         allowsMultipleSelection: true,
         orderedSelection: true,
+        selectionLimit: maxCount,
       }),
     );
-    return toPickedPhotos(result);
+    return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
   },
 
   async pickFiles() {
-    const { assets } = await trackSystemScreen(() =>
+    const { assets } = await trackPicker(() =>
       getDocumentAsync({ type: FILE_TYPES, multiple: true, copyToCacheDirectory: true }),
     );
     return (assets ?? []).map(({ uri, name }) => ({ uri, name }));
   },
 
-  async getPendingPhotos() {
-    const result = await ImagePicker.getPendingResultAsync();
-    return result && 'assets' in result ? toPickedPhotos(result) : [];
+  getPendingPhotos: () =>
+    listPhotoFiles()
+      // The camera's file exists, and is empty, before a photo is taken.
+      .filter(({ size }) => size > 0)
+      .sort((first, second) => (first.lastModified ?? 0) - (second.lastModified ?? 0))
+      .map(({ uri }) => ({ uri, name: null })),
+
+  deletePendingPhotos: () => listPhotoFiles().forEach((file) => file.delete()),
+
+  async reloadAppIfBlocked() {
+    if (isPickerOpen) await reloadAppAsync('A picker outlived its activity');
   },
 };

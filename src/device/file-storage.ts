@@ -34,6 +34,6 @@ export interface FileStorage {
   downloadToCache: (download: FileDownload) => Promise<string>;
   /** Resolves to the URI of a cached copy named `fileName`, for sharing. */
   copyToCache: (sourceUri: string, fileName: string) => Promise<string>;
-  /** Deletes downloads, picker results and cached images. */
+  /** Deletes downloads, picked documents and cached images. */
   clearCache: () => Promise<void>;
 }

@@ -5,7 +5,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
 import { StorageFullError } from './file-storage';
-import { deleteTemporaryFiles, nativeFileStorage as storage } from './native-file-storage';
+import { nativeFileStorage as storage } from './native-file-storage';
 
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
@@ -191,10 +191,10 @@ describe('cache', () => {
     expect(new File(uri).exists).toBe(false);
   });
 
-  it('keeps a pending camera photo when temporary files are deleted', async () => {
+  it('keeps a pending camera photo when cleared', async () => {
     const pendingPhoto = writeCacheFile('receipt', 'ImagePicker/photo.jpg');
 
-    await deleteTemporaryFiles();
+    await storage.clearCache();
 
     expect(pendingPhoto.exists).toBe(true);
   });

@@ -15,10 +15,8 @@ declare global {
 }
 
 const APP_CACHE_DIRECTORY = 'Paperbark';
-// The rest of the cache holds fonts and pending incoming shares, which must outlive a sign-out.
+// The rest of the cache holds fonts, and shares and photos that have not been imported yet.
 const TEMPORARY_DIRECTORIES = [APP_CACHE_DIRECTORY, 'DocumentPicker', 'ImageManipulator'];
-// After a restart, this can hold the only copy of a photo that has not been imported yet.
-const IMAGE_PICKER_DIRECTORY = 'ImagePicker';
 
 /** Turns the exception of a synchronous expo-file-system call into a rejection. */
 function runAsync<Result>(operation: () => Result): Promise<Result> {
@@ -135,7 +133,6 @@ export const nativeFileStorage: FileStorage = {
 
   async clearCache() {
     await deleteTemporaryFiles();
-    deleteIfPresent(new Directory(Paths.cache, IMAGE_PICKER_DIRECTORY));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };

@@ -2,7 +2,6 @@ import type { CameraResult, FilePicker, PickedFile } from '@/src/device/file-pic
 
 export class FakeFilePicker implements FilePicker {
   isCameraDenied = false;
-  /** Returned once by `getPendingPhotos`. */
   pendingPhotos: PickedFile[] = [];
   readonly openedSources: ('camera' | 'library' | 'files')[] = [];
 
@@ -28,14 +27,18 @@ export class FakeFilePicker implements FilePicker {
     return this.openPicker('files');
   };
 
-  getPendingPhotos = (): Promise<PickedFile[]> => {
-    const photos = this.pendingPhotos;
+  getPendingPhotos = (): PickedFile[] => this.pendingPhotos;
+
+  deletePendingPhotos = (): void => {
     this.pendingPhotos = [];
-    return Promise.resolve(photos);
   };
+
+  reloadAppIfBlocked = (): Promise<void> => Promise.resolve();
 
   private openPicker(source: 'camera' | 'library' | 'files'): Promise<PickedFile[]> {
     this.openedSources.push(source);
-    return Promise.resolve(this.queuedResults.shift() ?? []);
+    const files = this.queuedResults.shift() ?? [];
+    if (source !== 'files') this.pendingPhotos.push(...files);
+    return Promise.resolve(files);
   }
 }

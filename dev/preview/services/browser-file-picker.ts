@@ -35,5 +35,8 @@ export const browserFilePicker: FilePicker = {
   },
   pickPhotos: () => openFileInput({ accept: 'image/*', multiple: true }),
   pickFiles: () => openFileInput({ accept: '.pdf,.jpg,.jpeg,.png,.heic', multiple: true }),
-  getPendingPhotos: () => Promise.resolve([]),
+  // A file input does not outlive its page.
+  getPendingPhotos: () => [],
+  deletePendingPhotos: () => undefined,
+  reloadAppIfBlocked: () => Promise.resolve(),
 };

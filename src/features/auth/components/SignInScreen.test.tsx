@@ -39,6 +39,16 @@ describe('email step', () => {
     expect(screen.getByLabelText('Email')).toHaveDisplayValue('sam@example.com');
   });
 
+  it('accepts an earlier code without replacing it', async () => {
+    await enterText('Email', 'sam@example.com');
+    await pressControl('I already have a code');
+
+    await enterText('6-digit code', '123456');
+
+    expect(await screen.findByRole('tab', { name: 'Requests' })).toBeOnTheScreen();
+    expect(app.server.getRequests('post', '/auth/code')).toEqual([]);
+  });
+
   it('shows the wait time of a 429', async () => {
     const error = new HttpError(429, 'rate_limited', { retryAfterSeconds: 290 });
     app.server.setError('post', '/auth/code', error);

@@ -25,6 +25,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const requestCode = useAuth((state) => state.requestCode);
+  const resumeCodeRequest = useAuth((state) => state.resumeCodeRequest);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: '' },
@@ -37,6 +38,11 @@ export function SignInScreen(): ReactNode {
       router.push('/verify-code');
     }),
   );
+
+  const openCodeScreen = handleSubmit(({ email }) => {
+    resumeCodeRequest(email);
+    router.navigate('/verify-code');
+  });
 
   function getEmailError(): string | null {
     if (fieldState.invalid || hasErrorCode(submission.error, 'validation_failed')) {
@@ -76,6 +82,11 @@ export function SignInScreen(): ReactNode {
           label={t('auth.sendCode')}
           isLoading={submission.isPending}
           onPress={submission.run}
+        />
+        <Button
+          label={t('auth.enterEarlierCode')}
+          variant="text"
+          onPress={() => void openCodeScreen()}
         />
       </View>
       <View style={styles.privacyNote}>

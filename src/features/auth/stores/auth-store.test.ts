@@ -118,6 +118,15 @@ describe('signOut', () => {
     expect(await services.fileSharing.getIncomingFiles()).toEqual([]);
   });
 
+  it('leaves no pending photo for the next user', async () => {
+    await signIn();
+    services.filePicker.pendingPhotos = [{ uri: services.imageEditor.addJpeg(), name: null }];
+
+    await store.getState().signOut();
+
+    expect(services.filePicker.getPendingPhotos()).toEqual([]);
+  });
+
   it('revokes the session on the server', async () => {
     await signIn();
 

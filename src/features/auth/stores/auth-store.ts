@@ -27,6 +27,8 @@ export interface AuthState {
   codeRequest: { email: string; requestedAtMs: number } | null;
   restoreSession: () => Promise<void>;
   requestCode: (email: string, locale: Language) => Promise<void>;
+  /** Continues with a code that was requested earlier, for example before a restart. */
+  resumeCodeRequest: (email: string) => void;
   verifyCode: (email: string, code: string, locale: Language) => Promise<void>;
   /** Keeps the user's unsent work for their next sign-in. Works without a network. */
   signOut: () => Promise<void>;
@@ -38,7 +40,7 @@ export function createAuthStore(
   services: Services,
   appStorage: KeyValueStorage,
 ): StoreApi<AuthState> {
-  const { apiUrl, fileSharing, fileStorage, notifier, secureStorage } = services;
+  const { apiUrl, filePicker, fileSharing, fileStorage, notifier, secureStorage } = services;
   const anonymousApi = createApiClient(apiUrl);
   const credentialStorage = createCredentialStorage(appStorage, secureStorage);
   // A restore must not read credentials that a sign-out or sign-in is still changing.
@@ -73,8 +75,10 @@ export function createAuthStore(
           fileStorage.clearCache(),
           notifier.clearNotifications(),
         ]);
-        // A share that launched the app into an expired session waits for the sign-in.
-        if (reason !== 'expired') fileSharing.clearIncomingFiles();
+        // A share or photo that launched the app into an expired session waits for the sign-in.
+        if (reason === 'expired') return;
+        fileSharing.clearIncomingFiles();
+        filePicker.deletePendingPhotos();
       });
     }
 
@@ -96,6 +100,8 @@ export function createAuthStore(
         await anonymousApi.post('/auth/code', { body: { email, locale } });
         set({ codeRequest: { email, requestedAtMs: Date.now() } });
       },
+
+      resumeCodeRequest: (email) => set({ codeRequest: { email, requestedAtMs: 0 } }),
 
       verifyCode: async (email, code, locale) => {
         const { token, user } = await anonymousApi.post('/auth/verify', {

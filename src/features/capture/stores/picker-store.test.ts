@@ -29,6 +29,16 @@ describe('continuous camera', () => {
     expect(capture.state.drafts).toHaveLength(3);
   });
 
+  it('recovers no stored photo again when the process ends before the next one', async () => {
+    capture.services.filePicker.enqueueResult([capture.createPhoto()]);
+    void capture.picker.captureFiles('camera', HARBOUR_TARGET, { isContinuous: true });
+    await flushPromises();
+
+    await capture.restart();
+
+    expect(await capture.picker.recoverPendingPhotos()).toBe(false);
+  });
+
   it('stays closed once the batch is full', async () => {
     await capture.addFiles(capture.createPhotos(49));
 
@@ -67,11 +77,34 @@ describe('when the process ends while the camera is open for page 4', () => {
     expect(capture.firstDraft.pages).toHaveLength(4);
   });
 
+  it('stores the photo before a blocked picker reloads the app', async () => {
+    jest
+      .spyOn(capture.services.filePicker, 'reloadAppIfBlocked')
+      .mockImplementation(() => capture.restart());
+
+    await capture.picker.recoverPendingPhotos();
+
+    expect(capture.services.filePicker.reloadAppIfBlocked).toHaveBeenCalled();
+    expect(capture.firstDraft.pages).toHaveLength(4);
+  });
+
   it('returns to the review', async () => {
     await capture.picker.recoverPendingPhotos();
 
     expect(capture.openReview.mock.calls).toEqual([[HARBOUR_FIRM.id]]);
   });
+});
+
+it("does not recover another user's photo for this user's interrupted picker", async () => {
+  const { filePicker } = capture.services;
+  filePicker.pendingPhotos = [capture.createPhoto()];
+  jest.spyOn(filePicker, 'takePhoto').mockImplementation(createPendingPromise);
+  void capture.picker.captureFiles('camera', HARBOUR_TARGET);
+  await flushPromises();
+
+  await capture.restart();
+
+  expect(await capture.picker.recoverPendingPhotos()).toBe(false);
 });
 
 it('ignores a pending photo from a picker that this user did not open', async () => {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { FilePicker, PickedFile } from '@/src/device/file-picker';
@@ -36,7 +37,7 @@ export interface PickerState {
   ) => Promise<void>;
   /** Asks how to group several images, opens the review, and resolves once the files are stored. */
   addFiles: (target: CaptureTarget, files: PickedFile[]) => Promise<void>;
-  /** Adds the photos of a picker that outlived the app's process. Resolves to whether it had any. */
+  /** Adds the photos of a picker that outlived the app's screens. Resolves to whether it had any. */
   recoverPendingPhotos: () => Promise<boolean>;
 }
 
@@ -57,6 +58,8 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
     formatVersion: 1,
     schema: captureTargetSchema,
   });
+  // All pickers share the target record and the pending photos, so one runs at a time.
+  const runInOrder = pLimit(1);
 
   async function chooseGrouping(
     target: CaptureTarget,
@@ -67,13 +70,18 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
   }
 
   return createStore<PickerState>((set, get) => {
+    async function addPickerResult(target: CaptureTarget, files: PickedFile[]): Promise<void> {
+      await get().addFiles(target, files);
+      filePicker.deletePendingPhotos();
+    }
+
     async function takePhotos(target: CaptureTarget, isContinuous: boolean): Promise<void> {
       const result = await filePicker.takePhoto();
       if (result.status === 'denied') {
         return set({ isSourceSheetOpen: true, target, isContinuous, isCameraDenied: true });
       }
       set({ isCameraDenied: false });
-      await get().addFiles(target, result.files);
+      await addPickerResult(target, result.files);
 
       const { drafts, refusals, hasSaveFailed } = draftStore.getState();
       // The camera would hide a failure, and every further photo would be lost as well.
@@ -96,17 +104,23 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
 
       closeSourceSheet: () => set({ isSourceSheetOpen: false }),
 
-      captureFiles: async (source, target, { isContinuous } = { isContinuous: false }) => {
-        // The record serves only a recovery, so a failed write does not withhold the picker.
-        await targetTable.writeRecord(TARGET_RECORD_ID, target).catch(() => null);
-        try {
-          if (source === 'camera') return await takePhotos(target, isContinuous);
-          const pickFiles = source === 'library' ? filePicker.pickPhotos : filePicker.pickFiles;
-          await get().addFiles(target, await pickFiles());
-        } finally {
-          await targetTable.removeRecord(TARGET_RECORD_ID).catch(() => null);
-        }
-      },
+      captureFiles: (source, target, { isContinuous } = { isContinuous: false }) =>
+        runInOrder(async () => {
+          // Another user's pending photo must not be recovered for this target.
+          filePicker.deletePendingPhotos();
+          // The record serves only a recovery, so a failed write does not withhold the picker.
+          await targetTable.writeRecord(TARGET_RECORD_ID, target).catch(() => null);
+          try {
+            if (source === 'camera') return await takePhotos(target, isContinuous);
+            const files =
+              source === 'library'
+                ? await filePicker.pickPhotos(MAX_BATCH_SIZE)
+                : await filePicker.pickFiles();
+            await addPickerResult(target, files);
+          } finally {
+            await targetTable.removeRecord(TARGET_RECORD_ID).catch(() => null);
+          }
+        }),
 
       addFiles: async (target, pickedFiles) => {
         if (pickedFiles.length === 0) return;
@@ -121,15 +135,17 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
         await importCompletion;
       },
 
-      recoverPendingPhotos: async () => {
-        const target = await targetTable.readRecord(TARGET_RECORD_ID);
-        if (!target) return false;
-        const photos = await filePicker.getPendingPhotos();
-        if (photos.length > 0 && target.draftId) openReview(target.firm.id);
-        await get().addFiles(target, photos);
-        await targetTable.removeRecord(TARGET_RECORD_ID);
-        return photos.length > 0;
-      },
+      recoverPendingPhotos: () =>
+        runInOrder(async () => {
+          const target = await targetTable.readRecord(TARGET_RECORD_ID);
+          if (!target) return false;
+          const photos = filePicker.getPendingPhotos();
+          if (photos.length > 0 && target.draftId) openReview(target.firm.id);
+          await addPickerResult(target, photos);
+          await targetTable.removeRecord(TARGET_RECORD_ID);
+          await filePicker.reloadAppIfBlocked();
+          return photos.length > 0;
+        }),
     };
   });
 }
