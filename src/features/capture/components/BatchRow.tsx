@@ -41,7 +41,7 @@ export function BatchRow({ entry }: { entry: BatchEntry }): ReactNode {
             docDate: fields.docDate.value,
             total: fields.total.value,
           }}
-          thumbnail={<DraftThumbnail draft={draft} />}
+          thumbnail={<DraftThumbnail page={draft.pages[0]} />}
           badge={issue && <IssueBadge issue={issue} />}
           onPress={openDraft}
         />

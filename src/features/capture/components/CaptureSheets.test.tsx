@@ -76,6 +76,17 @@ describe('incoming share', () => {
     expect(app.services.fileStorage.listAllPaths()).toHaveLength(1);
   });
 
+  it('refuses an oversized file without reading it', async () => {
+    const computeSha256 = jest.spyOn(app.services.fileStorage, 'computeSha256');
+    jest.spyOn(app.services.fileStorage, 'getFileSize').mockResolvedValue(2_000_000_000);
+    await app.launchSignedIn();
+
+    await runAndFlush(sharePdf);
+
+    expect(screen.getByText("A file can't be larger than 25 MB")).toBeOnTheScreen();
+    expect(computeSha256).not.toHaveBeenCalled();
+  });
+
   it('opens the review after sign-in', async () => {
     sharePdf();
     await app.launch();

@@ -15,6 +15,7 @@ import { SourceSheet } from './SourceSheet';
 /** The sheets of Capture that can open above any signed-in screen. */
 export function CaptureSheets(): ReactNode {
   const drafts = useDraftSelector((state) => state.drafts);
+  const hasRefusals = useDraftSelector((state) => state.refusals.length > 0);
   const removedFirmsById = new Map(useRemovedFirmDrafts().map(({ firm }) => [firm.id, firm]));
 
   const [isResumeOffered, setIsResumeOffered] = useState(() =>
@@ -34,9 +35,10 @@ export function CaptureSheets(): ReactNode {
       <ShareFirmSheet />
       <GroupingSheet />
       <RefusalSheet />
-      {Array.from(removedFirmsById.values(), (firm) => (
-        <RemovedFirmSheet key={firm.id} firm={firm} />
-      ))}
+      {!hasRefusals &&
+        Array.from(removedFirmsById.values(), (firm) => (
+          <RemovedFirmSheet key={firm.id} firm={firm} />
+        ))}
     </>
   );
 }

@@ -15,21 +15,21 @@ import { Button } from '@/src/shared/ui/Button';
 import { RowGroup } from '@/src/shared/ui/RowGroup';
 import { Text } from '@/src/shared/ui/Text';
 
-import { DraftCopyRow } from './DraftCopyRow';
+import { PageCopyRow } from './PageCopyRow';
 
 /** Asks what becomes of the drafts for a firm that removed the client. Closing it keeps them. */
 export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
   const { t } = useTranslation();
-  const { draftStore } = useCaptureSession();
+  const { draftStore, moveDrafts } = useCaptureSession();
   const workspaces = useWorkspaces();
   const drafts = useDraftSelector((state) => state.drafts);
   const batch = selectBatch(drafts, firm.id);
   const dismissedFirmIds = useDraftSelector((state) => state.dismissedFirmIds);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  function moveBatch({ id, name }: DraftFirm): void {
-    void draftStore.updateDrafts(batch, { firm: { id, name }, request: null });
-    openReview(id);
+  function moveBatch(newFirm: DraftFirm): void {
+    moveDrafts(batch, newFirm);
+    openReview(newFirm.id);
   }
 
   return (
@@ -45,9 +45,9 @@ export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
             : t('capture.removedFirm.message', { firmName: firm.name })}
         </Text>
         <RowGroup>
-          {batch.map((draft) => (
-            <DraftCopyRow key={draft.id} draft={draft} />
-          ))}
+          {batch.flatMap((draft) =>
+            draft.pages.map((page) => <PageCopyRow key={page.id} draft={draft} page={page} />),
+          )}
         </RowGroup>
         {workspaces.map((workspace) => (
           <Button

@@ -68,14 +68,17 @@ describe('one receipt', () => {
     expect(screen.getByLabelText('Supplier')).toHaveDisplayValue('Coastal Fuel');
   });
 
-  it('offers a draft that was kept for later', async () => {
-    await pressControl('Close');
+  it.each(['Requests', 'Documents'])(
+    'offers a draft that was kept for later on %s',
+    async (tabName) => {
+      await pressControl('Close');
 
-    await pressControl('Keep for later');
-    await pressControl('Requests', 'tab');
+      await pressControl('Keep for later');
+      await pressControl(tabName, 'tab');
 
-    expect(screen.getByText('1 document to check and send')).toBeOnTheScreen();
-  });
+      expect(screen.getByText('1 document to check and send')).toBeOnTheScreen();
+    },
+  );
 
   it('continues an interrupted navigation once the draft is kept', async () => {
     await runAndFlush(() => router.dismissTo('/documents'));

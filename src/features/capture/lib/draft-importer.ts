@@ -33,7 +33,7 @@ interface Dependencies {
 export interface DraftImporter {
   /** Resolves to the files that have an accepted size and type. */
   inspectFiles: (files: PickedFile[]) => Promise<InspectedFile[]>;
-  /** Resolves once every file is safe on disk. Images are rendered afterwards. */
+  /** Resolves once every file is persisted. Images are rendered afterwards. */
   importFiles: (target: CaptureTarget, files: InspectedFile[], grouping: Grouping) => Promise<void>;
   /** Resolves to the firm's drafts once the files that are being copied have joined them. */
   waitForBatch: (firmId: string) => Promise<Draft[]>;

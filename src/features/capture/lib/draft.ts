@@ -47,7 +47,7 @@ const imagePageSchema = z.object({
   isTextRead: z.boolean(),
 });
 
-/** An image that is safe on disk and has not been rendered yet. */
+/** An image that is persisted and has not been rendered yet. */
 const pendingPageSchema = z.object({
   kind: z.literal('pending'),
   id: z.string(),
@@ -136,6 +136,14 @@ export function findPage<Page extends DraftPage>(
     if (page) return { draftId: draft.id, page };
   }
   return undefined;
+}
+
+/** The new firm has other requests, and each pending page gets new render attempts. */
+export function assignFirm(draft: Draft, { id, name }: DraftFirm): Draft {
+  const pages = draft.pages.map((page) =>
+    isPendingPage(page) ? { ...page, attemptCount: 0 } : page,
+  );
+  return { ...draft, firm: { id, name }, request: null, pages };
 }
 
 export function movePage(pages: DraftPage[], pageId: string, targetIndex: number): DraftPage[] {

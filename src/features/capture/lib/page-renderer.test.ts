@@ -29,16 +29,22 @@ it('splits a tall image into pages', async () => {
   expect(capture.firstDraft.pages).toHaveLength(6);
 });
 
-it('refuses a tall image whose pages do not fit, and keeps the other pages', async () => {
-  const files = [...capture.createPhotos(15), capture.createPhoto('long.png', SCREENSHOT_SIZE)];
+describe('a tall image whose pages do not fit', () => {
+  beforeEach(async () => {
+    const files = [...capture.createPhotos(15), capture.createPhoto('long.png', SCREENSHOT_SIZE)];
+    await capture.addFiles(files, { grouping: 'pages' });
+  });
 
-  await capture.addFiles(files, { grouping: 'pages' });
+  it('is refused', () => {
+    expect(capture.state.refusals).toEqual([{ fileName: 'long.png', reason: 'too_tall' }]);
+  });
 
-  expect(capture.state.refusals).toEqual([{ fileName: 'long.png', reason: 'too_tall' }]);
-  expect(capture.firstDraft.pages).toHaveLength(15);
+  it('leaves the other pages in the draft', () => {
+    expect(capture.firstDraft.pages).toHaveLength(15);
+  });
 });
 
-it('refuses an undecodable image and renders the next one', async () => {
+it('refuses only the undecodable image of several', async () => {
   const corruptPhoto = capture.createPhoto('corrupt.jpg');
   capture.services.imageEditor.setImageSize(corruptPhoto.uri, 'undecodable');
 
@@ -109,6 +115,40 @@ it('refuses an image during which the process ended three times', async () => {
   await capture.restart();
 
   expect(capture.state.refusals).toEqual([{ fileName: 'huge.png', reason: 'unreadable' }]);
+});
+
+describe('a camera photo that fails to render three times', () => {
+  let renderJpeg: jest.SpyInstance;
+
+  beforeEach(async () => {
+    renderJpeg = jest
+      .spyOn(capture.services.imageEditor, 'renderJpeg')
+      .mockRejectedValue(new Error('Out of memory'));
+    await capture.addReceipt();
+    await jest.runAllTimersAsync();
+    await capture.restart();
+  });
+
+  it('stays on the phone as a draft without a firm', () => {
+    const [sourcePath] = capture.services.fileStorage.listAllPaths();
+
+    expect(capture.state.drafts).toMatchObject([
+      { firm: { id: 'unassigned' }, pages: [{ sourcePath }] },
+    ]);
+  });
+
+  it('is not rendered again at launch', () => {
+    expect(renderJpeg).toHaveBeenCalledTimes(3);
+  });
+
+  it('is rendered again once it is moved to a firm', async () => {
+    renderJpeg.mockRestore();
+
+    capture.session.moveDrafts(capture.state.drafts, HARBOUR_FIRM);
+    await jest.runAllTimersAsync();
+
+    expect(capture.firstPage.kind).toBe('image');
+  });
 });
 
 it('leaves no file of a draft that is discarded while it is rendered', async () => {

@@ -11,6 +11,7 @@ import {
   isPendingPage,
   MAX_PAGE_COUNT,
   type Crop,
+  type Draft,
   type DraftPage,
   type ImagePage,
   type PendingPage,
@@ -18,9 +19,10 @@ import {
 import type { DraftFiles } from './draft-files';
 import { FileRefusedError } from './file-inspection';
 import { getPageEdits, splitIntoPageRects } from './page-layout';
+import { buildRecoveredDraft, UNASSIGNED_FIRM } from './recovered-draft';
 
 /**
- * One failure can be transient and must not cost a photo. An attempt is stored before it starts,
+ * A failure can be transient, so rendering is retried. An attempt is stored before it starts,
  * because an image that exhausts memory ends the process, and would do so on every launch.
  */
 const MAX_ATTEMPT_COUNT = 3;
@@ -40,6 +42,14 @@ export interface PageRenderer {
   renderPendingPages: () => Promise<void>;
   /** Rejects, and leaves the page as it was, when the result cannot be stored. */
   cropPage: (draftId: string, page: ImagePage, crop: Crop) => Promise<void>;
+}
+
+/** A quarantined draft is rendered again only after the client moves it to a firm. */
+function isQuarantined({ firm, pages }: Draft): boolean {
+  return (
+    firm.id === UNASSIGNED_FIRM.id &&
+    pages.filter(isPendingPage).some(({ attemptCount }) => attemptCount >= MAX_ATTEMPT_COUNT)
+  );
 }
 
 export function createPageRenderer(dependencies: Dependencies): PageRenderer {
@@ -109,10 +119,22 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
     }
   }
 
+  async function refusePage(draftId: string, page: PendingPage, error: unknown): Promise<void> {
+    draftStore.reportRefusal(page.fileName, error);
+    // A camera photo has no file name, and no copy outside the app.
+    if (page.fileName === null && !page.replacedPage) {
+      await draftStore.addDraft(buildRecoveredDraft({ ...page, attemptCount: MAX_ATTEMPT_COUNT }));
+    }
+    await draftStore.replacePage(draftId, page.id, page.replacedPage ? [page.replacedPage] : []);
+  }
+
   /** Resolves to whether rendering can continue with another page. */
   async function renderNextPage(): Promise<boolean> {
     const { drafts, isActive } = draftStore.getState();
-    const match = findPage(drafts, isPendingPage);
+    const match = findPage(
+      drafts.filter((draft) => !isQuarantined(draft)),
+      isPendingPage,
+    );
     if (!match || !isActive) return false;
 
     const { draftId, page } = match;
@@ -127,12 +149,7 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
         return false;
       }
       if (error instanceof FileRefusedError) {
-        draftStore.reportRefusal(page.fileName, error);
-        await draftStore.replacePage(
-          draftId,
-          page.id,
-          page.replacedPage ? [page.replacedPage] : [],
-        );
+        await refusePage(draftId, page, error);
       } else {
         await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
       }

@@ -7,7 +7,7 @@ import type { Draft, DraftPage } from './draft';
 /** Matches no workspace, so the client chooses the firm before a recovered draft can be sent. */
 export const UNASSIGNED_FIRM = { id: 'unassigned', name: '' };
 
-/** Builds a draft for a file whose record was lost. */
+/** Builds a draft for a file whose record was lost, or a photo that could not be rendered. */
 export function buildRecoveredDraft(page: DraftPage): Draft {
   return {
     id: createId(),

@@ -6,6 +6,7 @@ import type { FileStorage } from '@/src/device/file-storage';
 import type { PromptStore } from '@/src/features/capture/stores/prompt-store';
 
 import type { CaptureTarget, DraftFirm } from './draft';
+import { MAX_FILE_BYTES } from './file-inspection';
 
 interface Dependencies {
   fileSharing: FileSharing;
@@ -29,9 +30,15 @@ export function createShareReceiver({
   // One share can be reported twice. The second call runs after the first has cleared the files.
   const runInOrder = pLimit(1);
 
+  async function identifyFile(uri: string): Promise<string> {
+    // Hashing reads the whole file into memory, and another app can share a file of any size.
+    const sizeBytes = await fileStorage.getFileSize(uri);
+    return sizeBytes > MAX_FILE_BYTES ? String(sizeBytes) : fileStorage.computeSha256(uri);
+  }
+
   async function computeFingerprint(files: PickedFile[]): Promise<string> {
     const digests: string[] = [];
-    for (const { uri } of files) digests.push(await fileStorage.computeSha256(uri).catch(() => ''));
+    for (const { uri } of files) digests.push(await identifyFile(uri).catch(() => ''));
     return digests.join();
   }
 

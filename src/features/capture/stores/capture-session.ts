@@ -4,7 +4,7 @@ import type { ApiClient } from '@/src/api/api-client';
 import type { Services } from '@/src/device/services';
 import type { UserData } from '@/src/features/auth/lib/user-data';
 import { createBatchSender, type BatchSender } from '@/src/features/capture/lib/batch-sender';
-import type { Draft, DraftFirm } from '@/src/features/capture/lib/draft';
+import { assignFirm, type Draft, type DraftFirm } from '@/src/features/capture/lib/draft';
 import { createDraftFiles, type DraftFiles } from '@/src/features/capture/lib/draft-files';
 import { createDraftImporter, type Grouping } from '@/src/features/capture/lib/draft-importer';
 import { createPageRenderer, type PageRenderer } from '@/src/features/capture/lib/page-renderer';
@@ -36,6 +36,7 @@ export interface CaptureSession {
   sendBatch: BatchSender['sendBatch'];
   updateBatch: (firmId: string, changes: Partial<Draft>) => Promise<void>;
   discardBatch: (firmId: string) => Promise<void>;
+  moveDrafts: (drafts: Draft[], firm: DraftFirm) => void;
   receiveSharedFiles: ShareReceiver;
   /** Reads the stored drafts, and continues their interrupted work in the background. */
   restoreSession: () => Promise<void>;
@@ -83,6 +84,11 @@ export function createCaptureSession(dependencies: Dependencies): CaptureSession
       draftStore.updateDrafts(await draftImporter.waitForBatch(firmId), changes),
     discardBatch: async (firmId) =>
       draftStore.removeDrafts(await draftImporter.waitForBatch(firmId)),
+    moveDrafts: (drafts, firm) => {
+      for (const { id } of drafts)
+        void draftStore.updateDraft(id, (draft) => assignFirm(draft, firm));
+      void pageRenderer.renderPendingPages();
+    },
     receiveSharedFiles: createShareReceiver({ fileSharing, fileStorage, firmPrompt, addFiles }),
     restoreSession: async () => {
       await draftStore.restoreDrafts();

@@ -30,7 +30,7 @@ export interface DraftState {
 /** A change shows at once. Its promise resolves once it is stored or `hasSaveFailed` is set. */
 export interface DraftStore extends StoreApi<DraftState> {
   restoreDrafts: () => Promise<void>;
-  getDraft: (draftId: string | undefined) => Draft | undefined;
+  getDraft: (draftId: string) => Draft | undefined;
   addDraft: (draft: Draft) => Promise<void>;
   updateDraft: (draftId: string, getChanges: (draft: Draft) => Partial<Draft>) => Promise<void>;
   updateDrafts: (drafts: Draft[], changes: Partial<Draft>) => Promise<void>;
@@ -79,7 +79,7 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
     });
   }
 
-  function getDraft(draftId: string | undefined): Draft | undefined {
+  function getDraft(draftId: string): Draft | undefined {
     return getState().drafts.find(({ id }) => id === draftId);
   }
 
@@ -88,7 +88,8 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
       const draft = getDraft(id);
       await (draft ? draftTable.writeRecord(id, draft) : draftTable.removeRecord(id));
       // Files go last, so that a stored draft never refers to a deleted file.
-      await draftFiles.deletePageFiles(previousPages, draft?.pages ?? []);
+      const remainingPages = getState().drafts.flatMap(({ pages }) => pages);
+      await draftFiles.deletePageFiles(previousPages, remainingPages);
     });
   }
 

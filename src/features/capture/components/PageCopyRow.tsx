@@ -6,7 +6,7 @@ import {
   useCaptureSession,
   useDraftSelector,
 } from '@/src/features/capture/hooks/useCaptureSession';
-import type { Draft } from '@/src/features/capture/lib/draft';
+import type { Draft, DraftPage } from '@/src/features/capture/lib/draft';
 import { toDocumentCreate } from '@/src/features/capture/lib/draft-fields';
 import { showStorageError } from '@/src/features/capture/lib/storage-error';
 import { getDocumentTitle } from '@/src/features/documents/lib/document-labels';
@@ -17,20 +17,22 @@ import { ListRow } from '@/src/shared/ui/ListRow';
 
 import { DraftThumbnail } from './DraftThumbnail';
 
-/** Opens the system's share sheet for each of the draft's files in turn. */
-export function DraftCopyRow({ draft }: { draft: Draft }): ReactNode {
+/** Opens the system's share sheet for one page of a draft. */
+export function PageCopyRow({ draft, page }: { draft: Draft; page: DraftPage }): ReactNode {
   const { t } = useTranslation();
   const { fileSharing } = useServices();
   const { draftFiles } = useCaptureSession();
   const hasTextConsent = useDraftSelector((state) => state.hasTextConsent);
   const document = toDocumentCreate(draft, hasTextConsent);
+  const { pageCount } = document;
+  const pageIndex = draft.pages.indexOf(page);
+  const action = t('capture.removedFirm.saveCopy');
+  const position = t('capture.pages.title', { pageNumber: pageIndex + 1, pageCount });
 
   const sharing = useAsyncAction(
     async () => {
-      for (const [pageIndex, page] of draft.pages.entries()) {
-        const uri = await draftFiles.createNamedCopy(page, getPageFileName(document, pageIndex, t));
-        await fileSharing.shareFile(uri, document.mimeType);
-      }
+      const uri = await draftFiles.createNamedCopy(page, getPageFileName(document, pageIndex, t));
+      await fileSharing.shareFile(uri, document.mimeType);
     },
     (error) => showStorageError(error, t),
   );
@@ -38,8 +40,8 @@ export function DraftCopyRow({ draft }: { draft: Draft }): ReactNode {
   return (
     <ListRow
       title={getDocumentTitle(document, t)}
-      description={t('capture.removedFirm.saveCopy')}
-      leading={<DraftThumbnail draft={draft} />}
+      description={pageCount > 1 ? `${position} · ${action}` : action}
+      leading={<DraftThumbnail page={page} />}
       trailing={<Icon name="tray-arrow-down" color="primary" />}
       onPress={() => sharing.run()}
     />
