@@ -15,6 +15,14 @@ export async function pickReceipts(
   await advanceTime(1000);
 }
 
+/** Starts on any tab, and ends on the review of one camera photo. */
+export async function takePhoto(app: TestApp) {
+  const { filePicker, imageEditor } = app.services;
+  filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
+  await pressControl('Capture');
+  await pressControl(/^Camera/);
+}
+
 export function getCreateRequests(app: TestApp) {
   return app.server.getRequests('post', '/firms/{firmId}/documents');
 }

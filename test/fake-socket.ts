@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 
 /** The part of a Socket.IO client that the app uses. A test calls `emit` to act as the server. */
 export class FakeSocket extends EventEmitter {
+  id: string | undefined;
   connected = false;
   active = true;
   isReachable = true;
@@ -21,6 +23,7 @@ export class FakeSocket extends EventEmitter {
 
   connect() {
     if (this.connected || !this.isReachable) return this;
+    this.id = randomUUID();
     this.connected = true;
     this.active = true;
     this.emit('connect');

@@ -35,7 +35,10 @@ export function Banner({ message, icon, tone, action, isStacked = false }: Banne
         </Text>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} style={[styles.action, isStacked && styles.stackedAction]}>
+        <Touchable
+          onPress={action.onPress}
+          style={[styles.action, isStacked && styles.stackedAction]}
+        >
           <Text variant="label" color={tone} isBold style={styles.actionLabel}>
             {action.label}
           </Text>

@@ -16,8 +16,22 @@ interface IconProps {
 }
 
 /** Hidden from screen readers: the control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, color = 'text', isScaledWithText = false }: IconProps): ReactNode {
+export function Icon({
+  name,
+  size = 22,
+  color = 'text',
+  isScaledWithText = false,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
 
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} allowFontScaling={isScaledWithText} maxFontSizeMultiplier={MAX_FONT_SCALE} />;
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={colors[color]}
+      allowFontScaling={isScaledWithText}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    />
+  );
 }

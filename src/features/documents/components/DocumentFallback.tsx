@@ -34,11 +34,11 @@ export function DocumentFallback({ error, onRetry }: DocumentFallbackProps): Rea
       {error !== null && !isNotFound && <LoadFailure error={error} onRetry={onRetry} />}
       {isNotFound && (
         <>
-<EmptyState
-          icon="magnify"
-          title={t('documents.detail.notFoundTitle')}
-          message={t('documents.detail.notFoundMessage')}
-        />
+          <EmptyState
+            icon="magnify"
+            title={t('documents.detail.notFoundTitle')}
+            message={t('documents.detail.notFoundMessage')}
+          />
           <Button
             label={t('documents.detail.notFoundAction')}
             onPress={() => router.dismissTo('/documents')}

@@ -57,7 +57,14 @@ export function DocumentRow({
             {getDocumentTitle(document, t)}
           </Text>
           {total !== null && (
-            <Text isBold isTabular numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE} style={styles.trailing}>
+            <Text
+              isBold
+              isTabular
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={AMOUNT_MAX_FONT_SCALE}
+              style={styles.trailing}
+            >
               {total}
             </Text>
           )}

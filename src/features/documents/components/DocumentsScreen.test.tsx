@@ -112,7 +112,7 @@ describe('filters and export', () => {
     expect(app.services.fileSharing.sharedFiles).toEqual([]);
   });
 
-  it('says so when the export fails', async () => {
+  it('shows an error when the export fails', async () => {
     app.services.fileStorage.downloadError = new Error('the download failed');
 
     await pressControl('Export');
@@ -163,6 +163,16 @@ describe('unsent documents', () => {
     await runAndFlush(() => network.pausedRequests[0]?.resume());
 
     expect(screen.getByRole('button', { name: /Wattle St Cafe/ })).toHaveTextContent(/Uploaded/);
+  });
+
+  it('counts a failed upload on the Documents tab', async () => {
+    network.faults = [{ status: 415 }];
+
+    await app.launchSignedIn();
+
+    expect(
+      await screen.findByRole('tab', { name: 'Documents, 1 document failed to send' }),
+    ).toBeOnTheScreen();
   });
 
   it('gives the reason for a failure', async () => {

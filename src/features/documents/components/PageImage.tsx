@@ -28,7 +28,10 @@ export function PageImage(props: PageImageProps): ReactNode {
   if (source === undefined) return null;
   if (source === null) {
     return (
-      <Placeholder icon={isPdf ? 'file-pdf-box' : 'image-off-outline'} message={t('documents.pages.noPreview')} />
+      <Placeholder
+        icon={isPdf ? 'file-pdf-box' : 'image-off-outline'}
+        message={t('documents.pages.noPreview')}
+      />
     );
   }
   return <SourceImage key={source.uri} source={source} {...props} />;
@@ -53,7 +56,12 @@ function SourceImage({
     return (
       <Placeholder icon="image-off-outline" message={t('documents.pages.loadFailed')}>
         {variant === 'zoomable' && (
-          <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={() => setStatus('loading')} />
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            variant="secondary"
+            onPress={() => setStatus('loading')}
+          />
         )}
       </Placeholder>
     );
@@ -85,7 +93,11 @@ function SourceImage({
   );
 }
 
-function Placeholder({ icon, message, children }: PropsWithChildren<{ icon: IconName; message: string }>): ReactNode {
+function Placeholder({
+  icon,
+  message,
+  children,
+}: PropsWithChildren<{ icon: IconName; message: string }>): ReactNode {
   return (
     <View style={styles.page}>
       <Icon name={icon} size={56} color="primary" />

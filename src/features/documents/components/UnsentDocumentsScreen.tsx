@@ -33,11 +33,11 @@ export function UnsentDocumentsScreen(): ReactNode {
         <Text color="textMuted">{t('documents.unsent.message')}</Text>
       ) : (
         <>
-<EmptyState
-          icon="check"
-          title={t('documents.unsent.emptyTitle')}
-          message={t('documents.unsent.emptyMessage')}
-        />
+          <EmptyState
+            icon="check"
+            title={t('documents.unsent.emptyTitle')}
+            message={t('documents.unsent.emptyMessage')}
+          />
           <Button label={t('common.done')} onPress={navigateBack} />
         </>
       )}

@@ -2,9 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useInvitations,
-} from '@/src/features/workspaces/hooks/useWorkspaces';
+import { useInvitations } from '@/src/features/workspaces/hooks/useWorkspaces';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
 

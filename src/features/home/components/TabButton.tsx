@@ -19,13 +19,7 @@ interface TabButtonProps {
   onPress: () => void;
 }
 
-export function TabButton({
-  label,
-  icon,
-  isSelected,
-  badge,
-  onPress,
-}: TabButtonProps): ReactNode {
+export function TabButton({ label, icon, isSelected, badge, onPress }: TabButtonProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'primary' : 'textMuted';
   const hasBadge = badge !== undefined && badge.count > 0;

@@ -75,22 +75,38 @@ describe('sending', () => {
     expect(screen.queryByText(NOT_SENT)).toBeNull();
   });
 
-  it('keeps a refused message and gives the reason', async () => {
-    app.socket.setHandler('message:send', () => ({
-      message: null,
-      error: { code: 'rate_limited' },
-    }));
+  describe('when the server refuses a message', () => {
+    beforeEach(async () => {
+      app.socket.setHandler('message:send', () => ({
+        message: null,
+        error: { code: 'rate_limited' },
+      }));
+      await sendMessage('Hello');
+    });
 
-    await sendMessage('Hello');
+    it('keeps the message', () => {
+      expect(screen.getByRole('button', { name: NOT_SENT })).toHaveTextContent(/Hello/);
+    });
 
-    expect(screen.getByRole('button', { name: NOT_SENT })).toHaveTextContent(/Hello/);
-    expect(screen.getByText(/Too many tries/)).toBeOnTheScreen();
+    it('shows the reason', () => {
+      expect(screen.getByText(/Too many tries/)).toBeOnTheScreen();
+    });
   });
 
   it('sends over HTTP while the socket is disconnected', async () => {
     app.socket.disconnect();
 
     await sendMessage(' Hello ');
+
+    expect(thread.messages).toMatchObject([{ body: 'Hello' }]);
+  });
+
+  it('retries over HTTP after the socket gave no acknowledgement', async () => {
+    app.socket.setHandler('message:send', () => new Promise(() => undefined));
+    await sendMessage('Hello');
+    await advanceTime(10_000);
+
+    await pressControl(NOT_SENT);
 
     expect(thread.messages).toMatchObject([{ body: 'Hello' }]);
   });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { takePhoto } from '@/test/capture-steps';
 import { FakeMessageThread, serveMessageThreads } from '@/test/fake-message-thread';
 import { HttpError } from '@/test/fake-server';
 import { createMembership, createPage, HARBOUR_FIRM, RIDGELINE_FIRM } from '@/test/fixtures';
@@ -127,5 +128,16 @@ describe('on another tab', () => {
     await pressControl(`New message from ${firmName}`);
 
     expect(screen.getByText('Your BAS is lodged.')).toBeOnTheScreen();
+  });
+
+  it("opens another firm's thread once an open review has been sent", async () => {
+    await takePhoto(app);
+    await deliverMessage(ridgelineThread, 'Your BAS is lodged.');
+    await pressControl('New message from Ridgeline Tax');
+    await pressControl('Close');
+
+    await pressControl('Send to Harbour Accounting');
+
+    expect(await screen.findByText('Your BAS is lodged.')).toBeOnTheScreen();
   });
 });

@@ -23,19 +23,23 @@ export function createMessageTransport(
   firmId: string,
 ): MessageTransport {
   const path = { firmId };
+  // After a change of network, a dead socket stays `connected` until its ping times out.
+  let timedOutSocketId: string | undefined;
 
   return {
     fetchPage: (query) => api.get('/firms/{firmId}/messages', { path, query }),
 
     sendMessage: async (body, timeoutMs) => {
       // HTTP fails at once without a network, and works on networks that block WebSockets.
-      if (!socket.connected) {
+      if (!socket.connected || socket.id === timedOutSocketId) {
         return api.post('/firms/{firmId}/messages', { path, body, timeout: timeoutMs });
       }
+      const socketId = socket.id;
       const acknowledgement = (await socket
         .timeout(timeoutMs)
         .emitWithAck('message:send', { ...body, firmId })
         .catch(() => null)) as Schemas['MessageSendAcknowledgement'] | null;
+      if (!acknowledgement) timedOutSocketId = socketId;
       if (!acknowledgement?.message) throw new ApiError(acknowledgement?.error?.code ?? 'timeout');
       return acknowledgement.message;
     },

@@ -72,7 +72,7 @@ export function NotificationsRow(): ReactNode {
           <Banner
             tone="warning"
             icon="bell-off-outline"
- isStacked
+            isStacked
             message={t('settings.notifications.blocked')}
             action={permissionAction}
           />

@@ -60,7 +60,9 @@ function LinkedInvitation({ invitationId }: { invitationId: string }): ReactNode
     return (
       <>
         <InvitationList invitations={[invitation]} onDeclined={navigateBack} />
-        {invitation.status !== 'pending' && <Button label={t('common.continue')} onPress={navigateBack} />}
+        {invitation.status !== 'pending' && (
+          <Button label={t('common.continue')} onPress={navigateBack} />
+        )}
       </>
     );
   }

@@ -1,4 +1,4 @@
-import { router, usePathname, type Href } from 'expo-router';
+import { router, usePathname, useSegments, type Href } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 
 import { useSession } from '@/src/features/auth/hooks/useSession';
@@ -19,21 +19,27 @@ export function useOpenInWorkspace(): (destination: WorkspaceDestination) => voi
   const { isRestored } = useSession();
   // At launch, the start screen's redirect would replace any screen that opened before it.
   const isStarting = usePathname() === '/' && isRestored;
+  const isOnTab = useSegments().some((segment) => segment === '(tabs)');
   const [destination, setDestination] = useState<WorkspaceDestination | null>(null);
   const openedDestination = useRef(destination);
 
   useEffect(() => {
     if (!destination || destination === openedDestination.current) return;
-    if (isStarting || destination.firmId !== currentFirmId) return;
-    openedDestination.current = destination;
-    if (router.canDismiss()) router.dismissTo(destination.tab);
-    else router.navigate(destination.tab);
-    if (destination.screen) router.push(destination.screen);
-  }, [destination, isStarting, currentFirmId]);
+    if (isStarting) return;
+    // Each step waits for the one before, because a screen with unsaved work can refuse to close.
+    if (!isOnTab) {
+      router.dismissTo('/requests');
+    } else if (destination.firmId !== currentFirmId) {
+      selectWorkspace(destination.firmId);
+    } else {
+      openedDestination.current = destination;
+      router.navigate(destination.tab);
+      if (destination.screen) router.push(destination.screen);
+    }
+  }, [destination, isStarting, isOnTab, currentFirmId, selectWorkspace]);
 
   return (newDestination) => {
     if (!workspaceList.getState().items.some(({ id }) => id === newDestination.firmId)) return;
-    selectWorkspace(newDestination.firmId);
     setDestination(newDestination);
   };
 }
