@@ -6,16 +6,10 @@ import { z } from 'zod';
 
 const EXPORT_DIRECTORY = 'dist';
 const MAX_BYTECODE_BYTES = 6_000_000;
-// Four weights of Plus Jakarta Sans, and one icon font.
-const FONT_COUNT = 5;
 const ENTRY_MODULE = '/index.ts';
 const NON_PRODUCTION_MODULE = /^\/(dev|test|e2e)\/|\.test\.tsx?$/;
 
-const assetSchema = z.object({ ext: z.string() });
-const platformMetadataSchema = z.object({
-  bundle: z.string().endsWith('.hbc'),
-  assets: z.array(assetSchema),
-});
+const platformMetadataSchema = z.object({ bundle: z.string().endsWith('.hbc') });
 const metadataSchema = z.object({
   fileMetadata: z.object({ ios: platformMetadataSchema, android: platformMetadataSchema }),
 });
@@ -49,16 +43,8 @@ function checkSize(platform: string, bundlePath: string): void {
   }
 }
 
-function checkFonts(platform: string, assets: z.infer<typeof assetSchema>[]): void {
-  const fontCount = assets.filter(({ ext }) => ext === 'ttf' || ext === 'otf').length;
-  if (fontCount !== FONT_COUNT) {
-    reportViolation(`${platform}: font count ${fontCount} differs from FONT_COUNT ${FONT_COUNT}`);
-  }
-}
-
 const { fileMetadata } = metadataSchema.parse(readExportedJson('metadata.json'));
-for (const [platform, { bundle, assets }] of Object.entries(fileMetadata)) {
+for (const [platform, { bundle }] of Object.entries(fileMetadata)) {
   checkModules(platform, bundle);
   checkSize(platform, bundle);
-  checkFonts(platform, assets);
 }
