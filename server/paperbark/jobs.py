@@ -1,4 +1,4 @@
-"""Periodic jobs. Each selects its work from PostgreSQL, so a lost or repeated run is harmless."""
+"""Periodic jobs. Each selects its work from PostgreSQL, so a run can be skipped or repeated."""
 
 import asyncio
 import logging

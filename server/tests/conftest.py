@@ -55,7 +55,7 @@ async def start_api(settings, storage, email_sender):
     """Starts a second application on the same data, with some settings or services replaced."""
     async with AsyncExitStack() as stack:
 
-        async def start(service_overrides=None, **setting_overrides):
+        async def _start_api(service_overrides=None, **setting_overrides):
             services = create_dev_services(storage, email_sender)
             app = create_app(
                 settings.model_copy(update=setting_overrides),
@@ -63,7 +63,7 @@ async def start_api(settings, storage, email_sender):
             )
             return await stack.enter_async_context(serve_app(app))
 
-        yield start
+        yield _start_api
 
 
 @pytest.fixture
@@ -107,7 +107,7 @@ async def connect_socket():
     """Connects with a caller's token, and joins firm_id if it is given."""
     async with AsyncExitStack() as stack:
 
-        async def connect(caller, firm_id=None, headers=None):
+        async def _connect_socket(caller, firm_id=None, headers=None):
             socket = SocketClient()
             stack.push_async_callback(socket.disconnect)
             auth = {"token": caller.token} if caller.token else None
@@ -116,7 +116,7 @@ async def connect_socket():
                 assert await socket.call_event("join", {"firmId": firm_id}) == {"error": None}
             return socket
 
-        yield connect
+        yield _connect_socket
 
 
 @pytest.fixture

@@ -38,13 +38,13 @@ async def path_values(firm, client):
 
 @pytest.fixture
 def call_route(path_values):
-    def call(caller, route):
+    def _call_route(caller, route):
         path = route.path.format(**path_values)
         if route.path.endswith("/files"):
             return caller.request(route.method, path, data={"pageIndex": 0}, files={"file": JPEG})
         return caller.request(route.method, path, json=build_request_body())
 
-    return call
+    return _call_route
 
 
 @pytest.fixture
@@ -109,19 +109,19 @@ async def test_removed_member_is_refused(client, assert_refused):
     await assert_refused(client.api, WORKSPACE_ROUTES, MEMBERSHIP_REQUIRED)
 
 
-async def test_another_client_of_the_firm_finds_nothing(other_client, assert_refused):
+async def test_another_client_of_the_firm_gets_404(other_client, assert_refused):
     routes = select_routes_with_ids(CLIENT_ROUTES, ignored_parameter="{firmId}")
 
     await assert_refused(other_client.api, routes, NOT_FOUND)
 
 
-async def test_another_firms_key_finds_nothing(accounts, assert_refused):
+async def test_another_firms_key_gets_404(accounts, assert_refused):
     other_firm = await accounts.create_firm()
 
     await assert_refused(other_firm.api, select_routes_with_ids(ACCOUNTANT_ROUTES), NOT_FOUND)
 
 
-async def test_clients_second_firm_finds_nothing_of_the_first(accounts, client, assert_refused):
+async def test_clients_second_firm_gets_404_of_the_first(accounts, client, assert_refused):
     second_firm = await accounts.create_firm()
     await accounts.create_client(second_firm, client.email)
     routes = select_routes_with_ids(ACCOUNTANT_ROUTES, ignored_parameter="{userId}")

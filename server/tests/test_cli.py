@@ -9,17 +9,17 @@ from pydantic import SecretStr
 from paperbark import key_rotation
 from paperbark.cli import cli
 from tests.support.database import dump_tables
-from tests.support.server import find_unused_port
+from tests.support.ports import find_unused_port
 
 
 @pytest.fixture
 def run_cli(database_url):
-    def run(*arguments, **variables):
+    def _run_cli(*arguments, **variables):
         environment = {"DATABASE_URL": database_url, **variables}
         # A command starts its own event loop.
         return asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
 
-    return run
+    return _run_cli
 
 
 @pytest.fixture

@@ -1,13 +1,14 @@
 """The email interface and its SMTP implementation."""
 
 import logging
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
+from email_validator import validate_email
 
 from paperbark.core.errors import ServiceUnavailableError
 from paperbark.core.settings import ProductionSettings
@@ -35,6 +36,9 @@ class SmtpEmailSender:
         self._settings = settings
 
     async def send_email(self, email: Email) -> None:
+        # With its domain in Punycode, an address needs no SMTPUTF8 support.
+        ascii_address = validate_email(email.to, check_deliverability=False).ascii_email
+        email = replace(email, to=ascii_address or email.to)
         settings = self._settings
         password = settings.smtp_password
         try:

@@ -1,9 +1,10 @@
 """The object storage interface and its S3 implementation."""
 
+import asyncio
 import logging
 import os
 from collections.abc import AsyncIterator, Callable
-from contextlib import closing
+from contextlib import asynccontextmanager, closing
 from typing import IO, TYPE_CHECKING, Protocol, TypeVar
 
 from anyio import CapacityLimiter, to_thread
@@ -25,6 +26,8 @@ MAX_CONCURRENT_S3_CALLS = 32
 MAX_CONCURRENT_SMALL_PUTS = 4
 MAX_CONCURRENT_LARGE_PUTS = 1
 LARGE_PUT_BYTES = 2 * 1024 * 1024
+# Each waiting upload holds a temporary file, so the queue must not grow throughout an outage.
+PUT_QUEUE_TIMEOUT_SECONDS = 60
 S3_CLIENT_CONFIG = Config(
     connect_timeout=3,
     read_timeout=15,
@@ -66,7 +69,7 @@ class S3ObjectStorage:
         is_large = file.seek(0, os.SEEK_END) > LARGE_PUT_BYTES
         file.seek(0)
         # put_object streams the file, whereas upload_fileobj buffers its parts in memory.
-        async with self._large_put_limiter if is_large else self._small_put_limiter:
+        async with _acquire_slot(self._large_put_limiter if is_large else self._small_put_limiter):
             await self._run_in_thread(
                 lambda: self._client.put_object(
                     Bucket=self._bucket,
@@ -113,3 +116,16 @@ class S3ObjectStorage:
         except (BotoCoreError, ClientError) as error:
             logger.warning("S3 call failed", extra={"reason": str(error)})
             raise ServiceUnavailableError("The object storage is unavailable") from error
+
+
+@asynccontextmanager
+async def _acquire_slot(put_limiter: CapacityLimiter) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(PUT_QUEUE_TIMEOUT_SECONDS):
+            await put_limiter.acquire()
+    except TimeoutError as error:
+        raise ServiceUnavailableError("Timed out waiting for the object storage") from error
+    try:
+        yield
+    finally:
+        put_limiter.release()

@@ -75,8 +75,11 @@ async def create_request(
     async with context.database.begin() as session:
         membership = await lock_active_membership(session, membership_id)
         session.add(request)
+        await session.flush()
+        # A read that failed after the commit would return 503, and the retry would be a duplicate.
+        result = await session.execute(_SELECT_REQUESTS.where(DocumentRequest.id == request.id))
     await publish_request_change(context, membership, request.id)
-    return await get_request(context, membership_id, request.id)
+    return DocumentRequestResponse.model_validate(result.mappings().one())
 
 
 async def update_request(

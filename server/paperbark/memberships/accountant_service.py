@@ -86,4 +86,5 @@ async def set_retention_hold(
         .where(Membership.id == membership_id)
         .values(retention_hold_until=hold_until)
     )
-    return await get_client(context, membership_id)
+    result = await context.database.execute(_SELECT_CLIENTS.where(Membership.id == membership_id))
+    return ClientResponse.model_validate(result.mappings().one())

@@ -35,16 +35,17 @@ async def send_message(
         if body.document_id is not None:
             await _require_uploaded_document(session, membership_id, body.document_id)
         is_new = await _insert_message(session, membership, sender_role, body)
+        statement = SELECT_MESSAGES.where(
+            Message.id == body.id,
+            Message.membership_id == membership_id,
+            Message.sender_role == sender_role,
+        )
+        row = (await session.execute(statement)).mappings().first()
 
-    statement = SELECT_MESSAGES.where(
-        Message.id == body.id,
-        Message.membership_id == membership_id,
-        Message.sender_role == sender_role,
-    )
-    message = await context.database.fetch_first(MessageResponse, statement)
-    if message is None:
+    if row is None:
         # The id belongs to a message of another sender.
         raise NotFoundError("Message")
+    message = MessageResponse.model_validate(row)
     if is_new:
         await publish_to_membership(context, membership_id, ServerEvent.MESSAGE_NEW, message)
     return message

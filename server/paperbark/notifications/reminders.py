@@ -1,4 +1,4 @@
-"""Emails a client once about new requests, and about messages that stay unread."""
+"""Emails a client at most once about new requests, and about messages that stay unread."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass

@@ -58,6 +58,7 @@ async def test_wrong_code_returns_401(api, accounts, email):
 
 
 async def test_code_of_another_address_returns_401(api, accounts, email):
+    await accounts.request_code(email)
     code = await accounts.request_code(create_email_address())
 
     assert get_error(await verify_code(api, email, code)) == (401, "invalid_code")

@@ -25,12 +25,12 @@ async def test_existing_user_keeps_their_locale(accounts, user):
 
 
 async def test_sign_out_revokes_only_its_own_session(accounts, user):
-    second_phone = await accounts.sign_in(user.email)
+    second_session = await accounts.sign_in(user.email)
 
     await user.api.delete("/auth/session")
 
     assert get_error(await user.api.get("/me")) == (401, "unauthenticated")
-    assert (await second_phone.api.get("/me")).status_code == 200
+    assert (await second_session.api.get("/me")).status_code == 200
 
 
 @pytest.mark.parametrize(("age_days", "expected_status"), [(89, 200), (91, 401)])

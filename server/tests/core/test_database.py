@@ -3,13 +3,13 @@ from contextlib import AsyncExitStack
 import anyio
 import asyncpg
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import event, select
 
 from paperbark.core.database import MAX_CONCURRENT_BULK_OPERATIONS
 from paperbark.core.errors import ServiceUnavailableError
 from paperbark.firms.models import Firm
 from tests.support.api import get_error
-from tests.support.server import find_unused_port
+from tests.support.ports import find_unused_port
 
 
 async def test_transaction_rolls_back_on_an_exception(database):
@@ -25,9 +25,11 @@ async def test_transaction_rolls_back_on_an_exception(database):
     assert (await database.execute(select(Firm))).all() == []
 
 
-async def test_cancelled_statement_releases_its_connection(database):
-    with anyio.move_on_after(0.1):
-        await database.execute(select(func.pg_sleep(60)))
+async def test_connection_is_released_in_a_scope_cancelled_after_the_statement(database):
+    with anyio.CancelScope() as scope:
+        engine = database.engine.sync_engine
+        event.listen(engine, "after_cursor_execute", lambda *_: scope.cancel(), once=True)
+        await database.check_availability()
 
     assert database.engine.pool.checkedout() == 0
 

@@ -7,7 +7,7 @@ from aiosmtpd.smtp import AuthResult
 
 from paperbark.core.email import Email, SmtpEmailSender
 from paperbark.core.errors import ServiceUnavailableError
-from tests.support.server import find_unused_port
+from tests.support.ports import find_unused_port
 from tests.support.settings import create_production_settings
 
 EMAIL = Email(to="sam@example.com", subject="Mã của bạn", body="您的验证码是 123456")
@@ -44,13 +44,13 @@ def start_smtp_server(handler, ca_file, monkeypatch):
     monkeypatch.setenv("SSL_CERT_FILE", ca_file)
     with ExitStack() as stack:
 
-        def start(**server_options):
+        def _start_smtp_server(**server_options):
             controller = Controller(handler, "127.0.0.1", find_unused_port(), **server_options)
             controller.start()
             stack.callback(controller.stop)
             return controller.port
 
-        yield start
+        yield _start_smtp_server
 
 
 def create_sender(port, **settings):
@@ -89,6 +89,12 @@ async def test_sender_logs_in_with_its_credentials(start_smtp_server, server_tls
     await create_sender(port, smtp_username="user", smtp_password="password").send_email(EMAIL)
 
     assert handler.get_message()["To"] == EMAIL.to
+
+
+async def test_international_domain_is_sent_as_punycode(sender, handler):
+    await sender.send_email(Email("sam@müller.example.com", "Subject", "Body"))
+
+    assert handler.envelopes[0].rcpt_tos == ["sam@xn--mller-kva.example.com"]
 
 
 async def test_line_break_in_a_subject_adds_no_header(sender, handler):

@@ -6,7 +6,7 @@ import pytest
 from paperbark.core.errors import RateLimitedError
 from paperbark.core.rate_limits import CallerRateLimiter
 from tests.support.api import create_email_address, get_error
-from tests.support.server import find_unused_port
+from tests.support.ports import find_unused_port
 
 
 async def request_code(api, ip_address="203.0.113.1"):

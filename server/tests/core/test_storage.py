@@ -9,7 +9,7 @@ import boto3
 import pytest
 
 from paperbark.core.errors import ServiceUnavailableError
-from paperbark.core.storage import S3_CLIENT_CONFIG, S3ObjectStorage
+from paperbark.core.storage import MAX_CONCURRENT_SMALL_PUTS, S3_CLIENT_CONFIG, S3ObjectStorage
 from paperbark.production import create_storage, verify_bucket_region
 from tests.support.s3 import serve_s3
 from tests.support.settings import create_production_settings
@@ -39,13 +39,13 @@ def bucket():
 
 @pytest.fixture
 def create_bucket_settings(s3_client, bucket):
-    def create(bucket_region="ap-southeast-2"):
+    def _create_bucket_settings(bucket_region="ap-southeast-2"):
         configuration = {"LocationConstraint": bucket_region}
         s3_client.create_bucket(Bucket=bucket, CreateBucketConfiguration=configuration)
         endpoint_url = s3_client.meta.endpoint_url
         return create_production_settings(s3_bucket=bucket, s3_endpoint_url=endpoint_url)
 
-    return create
+    return _create_bucket_settings
 
 
 @pytest.fixture
@@ -136,3 +136,21 @@ async def test_availability_check_is_cancelled_without_waiting_for_s3():
     response_event.set()
 
     assert [type(task.exception()) for task in finished_tasks] == [TimeoutError]
+
+
+async def test_put_behind_stalled_puts_times_out(monkeypatch):
+    monkeypatch.setattr("paperbark.core.storage.PUT_QUEUE_TIMEOUT_SECONDS", 0.5)
+    response_event = threading.Event()
+    storage = S3ObjectStorage(
+        SimpleNamespace(put_object=lambda **_: response_event.wait()), "documents"
+    )
+    puts = [
+        asyncio.create_task(storage.put_object("a/file", io.BytesIO(b"receipt"), "image/jpeg"))
+        for _ in range(MAX_CONCURRENT_SMALL_PUTS + 1)
+    ]
+
+    await asyncio.wait(puts, timeout=10, return_when=asyncio.FIRST_COMPLETED)
+    response_event.set()
+
+    *_, last_result = await asyncio.gather(*puts, return_exceptions=True)
+    assert isinstance(last_result, ServiceUnavailableError)

@@ -14,12 +14,12 @@ from paperbark.memberships.models import Membership
 
 @pytest.fixture
 def serialize_model_page(app, database):
-    async def serialize(**query):
+    async def _serialize_model_page(**query):
         membership_id = (await database.execute(select(Membership.id))).scalar_one()
         page = await list_documents(app.state.context, membership_id, DocumentListQuery(**query))
         return page.model_dump_json()
 
-    return serialize
+    return _serialize_model_page
 
 
 @pytest.mark.parametrize(

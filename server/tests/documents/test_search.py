@@ -37,11 +37,23 @@ async def test_search_finds_the_document(client, fields, search):
     assert await client.workspace.list_values("/documents", "id", search=search) == [document["id"]]
 
 
-@pytest.mark.parametrize("search", ["%", "_", "c_astal", "coastal tools", "' OR 1=1 --", "diesel"])
-async def test_search_does_not_match_wildcards_or_ocr_text(client, search):
-    await client.upload_document(supplier="Coastal Fuel", ocrText="Diesel")
+@pytest.mark.parametrize("search", ["%", "_", "c_astal", "' OR 1=1 --"])
+async def test_search_treats_sql_syntax_as_text(client, search):
+    await client.upload_document(supplier="Coastal Fuel")
 
     assert await client.workspace.list_items("/documents", search=search) == []
+
+
+async def test_search_requires_every_word(client):
+    await client.upload_document(supplier="Coastal Fuel")
+
+    assert await client.workspace.list_items("/documents", search="coastal tools") == []
+
+
+async def test_search_ignores_ocr_text(client):
+    await client.upload_document(ocrText="Diesel")
+
+    assert await client.workspace.list_items("/documents", search="diesel") == []
 
 
 @pytest.mark.parametrize("search", ["", " ", "\x00"])

@@ -87,6 +87,7 @@ def test_worker_and_beat_log_json_lines(celery_processes):
     for process in celery_processes:
         records = process.read_log_records()
 
+        assert records
         assert all("level" in record for record in records)
 
 

@@ -46,7 +46,7 @@ async def test_invitation_for_another_address_is_not_listed(firm, user):
     assert await user.api.list_items("/invitations") == []
 
 
-async def test_invitation_for_another_address_looks_like_an_unknown_id(firm, user):
+async def test_invitation_for_another_address_returns_the_404_of_an_unknown_id(firm, user):
     invitation = await firm.invite_client(create_email_address())
 
     response = await user.api.get(f"/invitations/{invitation['id']}")

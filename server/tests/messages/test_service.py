@@ -26,12 +26,19 @@ async def test_fifty_concurrent_sends_get_consecutive_sequences(client):
     assert sorted(message["sequence"] for message in messages) == list(range(1, 51))
 
 
-async def test_concurrent_replays_store_one_message_and_leave_no_gap(client):
+async def test_concurrent_replays_store_one_message(client):
     body = build_message_body()
 
     replays = await asyncio.gather(*(client.workspace.send_message(**body) for _ in range(6)))
 
     assert replays == await client.workspace.list_items("/messages") * 6
+
+
+async def test_replay_uses_no_sequence_number(client):
+    body = build_message_body()
+
+    await asyncio.gather(*(client.workspace.send_message(**body) for _ in range(6)))
+
     assert (await client.workspace.send_message())["sequence"] == 2
 
 

@@ -20,11 +20,11 @@ def reminder_sender():
 
 @pytest.fixture
 def run_reminders(database, reminder_sender):
-    def run(after_minutes=11):
+    def _run_reminders(after_minutes=11):
         now = get_current_time() + timedelta(minutes=after_minutes)
         return send_reminder_emails(database, reminder_sender, now)
 
-    return run
+    return _run_reminders
 
 
 async def test_new_requests_give_one_email(client, reminder_sender, run_reminders):

@@ -88,7 +88,7 @@ async def test_malformed_event_gets_an_error(socket, event, payload):
     assert (await socket.call_event(event, payload))["error"]["code"] == "validation_failed"
 
 
-async def test_nul_and_lone_surrogate_are_cleaned(socket, client):
+async def test_nul_and_lone_surrogate_are_sanitized(socket, client):
     acknowledgement = await socket.send_message(client.firm_id, "a\x00b\ud83d")
 
     assert acknowledgement["message"]["body"] == "ab\ufffd"

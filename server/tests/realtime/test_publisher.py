@@ -14,9 +14,9 @@ async def test_message_from_the_firm_reaches_a_joined_socket(socket, client):
     assert await socket.get_events() == [("message:new", message)]
 
 
-async def test_own_message_reaches_a_second_phone(accounts, connect_socket, client):
-    second_phone = await accounts.sign_in(client.email)
-    socket = await connect_socket(second_phone.api, client.firm_id)
+async def test_own_message_reaches_a_second_session(accounts, connect_socket, client):
+    second_session = await accounts.sign_in(client.email)
+    socket = await connect_socket(second_session.api, client.firm_id)
 
     message = await client.workspace.send_message()
 
@@ -42,23 +42,52 @@ async def test_read_position_is_published(connect_socket, client):
     assert await socket.get_events() == [("message:read", position | {"readAt": read_at})]
 
 
-async def test_request_creation_fulfilment_and_reopening_are_published(socket, client):
+def build_request_event(request):
+    return "request:changed", {"firmId": request["firmId"], "requestId": request["id"]}
+
+
+async def test_request_creation_is_published(socket, client):
+    request = await client.create_request()
+
+    assert await socket.get_events() == [build_request_event(request)]
+
+
+async def test_request_fulfilment_is_published(connect_socket, client):
+    request = await client.create_request()
+    socket = await connect_socket(client.api, client.firm_id)
+
+    await client.upload_document(requestId=request["id"])
+
+    assert await socket.get_events() == [build_request_event(request)]
+
+
+async def test_request_reopening_is_published(connect_socket, client):
     request = await client.create_request()
     await client.upload_document(requestId=request["id"])
+    socket = await connect_socket(client.api, client.firm_id)
+
     await client.accountant.patch(f"/requests/{request['id']}", {"status": "open"})
 
-    event = ("request:changed", {"firmId": client.firm_id, "requestId": request["id"]})
-    assert await socket.get_events() == [event] * 3
+    assert await socket.get_events() == [build_request_event(request)]
 
 
-async def test_invitation_and_its_revocation_arrive_without_a_join(connect_socket, firm, user):
+async def test_invitation_arrives_without_a_join(connect_socket, firm, user):
     socket = await connect_socket(user.api)
 
     invitation = await firm.invite_client(user.email)
+
+    event = ("invitation:changed", {"firmId": firm.id, "invitationId": invitation["id"]})
+    assert await socket.get_events() == [event]
+
+
+async def test_invitation_revocation_arrives_without_a_join(connect_socket, firm, user):
+    invitation = await firm.invite_client(user.email)
+    socket = await connect_socket(user.api)
+
     await firm.api.delete(f"/accountant/invitations/{invitation['id']}")
 
     event = ("invitation:changed", {"firmId": firm.id, "invitationId": invitation["id"]})
-    assert await socket.get_events() == [event] * 2
+    assert await socket.get_events() == [event]
 
 
 async def test_removal_is_the_only_firm_event_without_a_join(connect_socket, client):

@@ -19,11 +19,11 @@ async def document(client):
 
 @pytest.fixture
 def run_cleanup(database, storage):
-    async def run(after_days=0):
+    async def _run_cleanup(after_days=0):
         await backdate_column(database, Document.last_attempt_at, days=after_days)
         return await delete_incomplete_documents(database, storage, get_current_time())
 
-    return run
+    return _run_cleanup
 
 
 @pytest.mark.parametrize(("age_days", "expected_count"), [(29, 0), (31, 1)])

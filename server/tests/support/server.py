@@ -27,11 +27,6 @@ async def serve_app(app):
         await server_task
 
 
-def find_unused_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
 async def send_request_head(caller, path, content_type, content_length):
     """Send a POST request's headers and none of its body, and return the response's status."""
     url = caller.http_client.base_url

@@ -1,7 +1,7 @@
 from cryptography.fernet import Fernet
 
 from paperbark.core.settings import ProductionSettings
-from tests.support.server import find_unused_port
+from tests.support.ports import find_unused_port
 
 
 def build_production_values():

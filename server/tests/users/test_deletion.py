@@ -55,20 +55,20 @@ async def test_firm_identifies_the_client_only_by_its_own_display_name(client):
 
 
 async def test_second_session_gets_account_deleted(accounts, user):
-    second_phone = await accounts.sign_in(user.email)
+    second_session = await accounts.sign_in(user.email)
 
     await user.api.delete("/me")
 
-    assert get_error(await second_phone.api.get("/me")) == (401, "account_deleted")
+    assert get_error(await second_session.api.get("/me")) == (401, "account_deleted")
 
 
 async def test_expired_token_gets_account_deleted(accounts, user, monkeypatch):
     monkeypatch.setattr(auth_service, "SESSION_LIFETIME", timedelta(days=-1))
-    unused_phone = await accounts.sign_in(user.email)
+    expired_session = await accounts.sign_in(user.email)
 
     await user.api.delete("/me")
 
-    assert get_error(await unused_phone.api.get("/me")) == (401, "account_deleted")
+    assert get_error(await expired_session.api.get("/me")) == (401, "account_deleted")
 
 
 async def test_code_requested_before_deletion_is_revoked(api, accounts, user):

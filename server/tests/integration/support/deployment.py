@@ -1,7 +1,6 @@
 """Runs the production entry points with the commands in docs/deployment.md."""
 
 import secrets
-import socket
 import sysconfig
 import tempfile
 from collections.abc import Iterator
@@ -15,6 +14,7 @@ from cryptography.fernet import Fernet
 
 from tests.integration.support.processes import ApiProcess, Process
 from tests.integration.support.services import S3_REGION, Services
+from tests.support.ports import find_unused_port
 
 UVICORN_OPTIONS = (
     "--timeout-keep-alive=75",
@@ -67,11 +67,6 @@ class Deployment:
 
     def _create_log_path(self) -> Path:
         return self.working_directory / f"{uuid4()}.log"
-
-
-def find_unused_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return int(listener.getsockname()[1])
 
 
 @contextmanager
