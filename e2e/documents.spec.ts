@@ -1,13 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { createApiClient } from '@/src/api/api-client';
-
 import { expectAccessibleScreen } from './support/accessibility';
 import { drawReceipt } from './support/capture-files';
-import { API_URL } from './support/environment';
+import { uploadDocument } from './support/documents';
 import { test } from './support/test';
 
 const TODAY = new Date().toLocaleDateString('en-CA', { timeZone: 'Australia/Sydney' });
@@ -29,30 +26,6 @@ const DOCUMENTS = [
   },
 ] as const;
 
-async function uploadDocuments(page: Page, firmId: string) {
-  const profileRequest = page.waitForRequest(`${API_URL}/me`);
-  await page.reload();
-  const token = (await profileRequest).headers().authorization?.replace('Bearer ', '');
-  const api = createApiClient(API_URL, token);
-  const image = new Blob([new Uint8Array((await drawReceipt(page)).buffer)]);
-
-  for (const fields of DOCUMENTS) {
-    const { id: documentId } = await api.post('/firms/{firmId}/documents', {
-      path: { firmId },
-      body: { ...fields, id: randomUUID(), mimeType: 'image/jpeg' },
-    });
-    for (let pageIndex = 0; pageIndex < fields.pageCount; pageIndex += 1) {
-      const body = new FormData();
-      body.append('pageIndex', String(pageIndex));
-      body.append('file', image);
-      await api.post('/firms/{firmId}/documents/{documentId}/files', {
-        path: { firmId, documentId },
-        body,
-      });
-    }
-  }
-}
-
 function getRows(page: Page) {
   return page.getByRole('button', { name: /Uploaded$/ });
 }
@@ -64,7 +37,8 @@ async function openPageViewer(page: Page) {
 }
 
 test.beforeEach(async ({ page, client }) => {
-  await uploadDocuments(page, client.firmId);
+  const { buffer } = await drawReceipt(page);
+  for (const fields of DOCUMENTS) await uploadDocument(client, buffer, fields);
   await page.getByRole('tab', { name: 'Documents' }).click();
   await expect(getRows(page)).toHaveText([/Coastal Fuel/, /Ironbark Tools/, /Café Đông/]);
 });
@@ -107,6 +81,19 @@ test('the detail view scrolls sideways to the next page', async ({ page }) => {
 
   await expect(page.getByText('2 of 2')).toBeVisible();
   await expectAccessibleScreen(page);
+});
+
+test('Retry loads a page that failed in the viewer', async ({ page }) => {
+  await page.route(/\/files\/0$/, (route) => route.abort());
+  await page.getByRole('button', { name: /^Coastal Fuel/ }).click();
+  await page.getByRole('button', { name: 'View page 1 full screen' }).click();
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await expect(retryButton).toBeVisible();
+  await page.unrouteAll();
+
+  await retryButton.click();
+
+  await expect(page.getByRole('img', { name: 'Page 1' })).toBeVisible();
 });
 
 test('a pinch zooms a page in the viewer', async ({ page, context }) => {

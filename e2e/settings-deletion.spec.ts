@@ -1,36 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page } from '@playwright/test';
-
-import { createApiClient, type ApiClient } from '@/src/api/api-client';
-import type { Schemas } from '@/src/api/types';
 
 import { expectAccessibleScreen } from './support/accessibility';
 import { downloadFirmFile, listFirmDocuments } from './support/accountant';
+import { uploadDocument } from './support/documents';
 import { API_URL } from './support/environment';
-import { signIn, signInAsNewClient } from './support/sign-in';
+import { signIn } from './support/sign-in';
 import { test } from './support/test';
-
-async function signInWithApiClient(page: Page) {
-  const verifyResponse = page.waitForResponse(`${API_URL}/auth/verify`);
-  const client = await signInAsNewClient(page);
-  const { token } = (await (await verifyResponse).json()) as Schemas['SignInResponse'];
-  return { ...client, api: createApiClient(API_URL, token) };
-}
-
-async function uploadDocument(api: ApiClient, firmId: string, jpeg: Buffer) {
-  const { id: documentId } = await api.post('/firms/{firmId}/documents', {
-    path: { firmId },
-    body: { id: randomUUID(), category: 'receipt', mimeType: 'image/jpeg', pageCount: 1 },
-  });
-  const body = new FormData();
-  body.append('pageIndex', '0');
-  body.append('file', new Blob([new Uint8Array(jpeg)]));
-  await api.post('/firms/{firmId}/documents/{documentId}/files', {
-    path: { firmId, documentId },
-    body,
-  });
-}
 
 async function fillDeleteSheet(page: Page) {
   await page.getByRole('button', { name: 'Settings' }).click();
@@ -44,11 +19,12 @@ function clickDelete(page: Page) {
 
 test('acceptance 11: deletion ends the account and the firm keeps its documents', async ({
   page,
+  client,
 }) => {
-  const { api, email, firmId, userId } = await signInWithApiClient(page);
+  const { api, email, userId } = client;
   const jpeg = await page.screenshot({ type: 'jpeg' });
-  await uploadDocument(api, firmId, jpeg);
-  await uploadDocument(api, firmId, jpeg);
+  await uploadDocument(client, jpeg);
+  await uploadDocument(client, jpeg);
   await fillDeleteSheet(page);
   await expectAccessibleScreen(page);
 

@@ -6,7 +6,11 @@ const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=radio], [role=switch], [role=link]';
 
 async function findSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second page for each analysis, to merge the results of iframes.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`));

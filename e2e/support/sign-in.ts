@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, type Page } from '@playwright/test';
 
-import type { Schemas } from '@/src/api/types';
+import { createApiClient } from '@/src/api/api-client';
 
 import { inviteClient } from './accountant';
-import { API_URL } from './environment';
+import { API_URL, PREVIEW_URL } from './environment';
 
 export function createUniqueEmail() {
   return `sam.${randomUUID().slice(0, 8)}@example.com`;
@@ -29,15 +29,32 @@ export async function signIn(page: Page, email: string) {
   await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
 }
 
-/** Signs in as a new client of Harbour Accounting, and ends on the Requests tab. */
-export async function signInAsNewClient(page: Page) {
+async function createHarbourClient() {
   const email = createUniqueEmail();
-  await inviteClient(email);
+  const { id: invitationId } = await inviteClient(email);
+  const anonymousApi = createApiClient(API_URL);
+  await anonymousApi.post('/auth/code', { body: { email } });
+  const code = await readLatestCode(email);
+  const { token } = await anonymousApi.post('/auth/verify', { body: { email, code } });
+  const api = createApiClient(API_URL, token);
+  const { userId, firmId } = await api.post('/invitations/{invitationId}/accept', {
+    path: { invitationId },
+  });
+  return { api, email, token, userId, firmId };
+}
+
+/** Launches the app with the stored session of a new client of Harbour Accounting. */
+export async function signInAsNewClient(page: Page) {
+  const client = await createHarbourClient();
+  const { userId, email, token } = client;
+  const localStorage = [
+    { name: 'session/user', value: JSON.stringify({ formatVersion: 1, value: { userId, email } }) },
+    { name: 'secure:session-token', value: token },
+  ];
+  await page
+    .context()
+    .setStorageState({ cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] });
   await page.goto('/');
-  await signIn(page, email);
-  const acceptResponse = page.waitForResponse(/\/accept$/);
-  await page.getByRole('button', { name: 'Accept' }).click();
-  const { userId, firmId } = (await (await acceptResponse).json()) as Schemas['MembershipResponse'];
-  await expect(page.getByRole('tab', { name: 'Requests' })).toBeVisible();
-  return { email, userId, firmId };
+  await expect(page.getByText('No requests yet')).toBeVisible();
+  return client;
 }
