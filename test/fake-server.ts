@@ -9,7 +9,7 @@ import type {
   Schemas,
 } from '@/src/api/types';
 
-import { createMembership, createPage, TEST_USER } from './fixtures';
+import { createMembership, createPage, HARBOUR_FIRM, TEST_USER } from './fixtures';
 
 interface RecordedRequest<Body = unknown> {
   method: string;
@@ -51,7 +51,7 @@ export class FakeServer {
     this.setHandler('post', '/auth/verify', () => ({ token: 'new-token', user: TEST_USER }));
     this.setHandler('delete', '/auth/session', () => undefined);
     this.setHandler('get', '/me', () => TEST_USER);
-    this.setHandler('get', '/memberships', () => createPage([createMembership()]));
+    this.setFirms([HARBOUR_FIRM]);
     this.setHandler('get', '/invitations', () => createPage([]));
     this.setHandler('get', '/firms/{firmId}/requests', () => createPage([]));
     this.setHandler('get', '/firms/{firmId}/documents', () => createPage([]));
@@ -72,6 +72,10 @@ export class FakeServer {
     handler: Handler<Operation<Method, Path>>,
   ) {
     this.routes.unshift({ method, pathTemplate, handler });
+  }
+
+  setFirms(firms: (typeof HARBOUR_FIRM)[]) {
+    this.setHandler('get', '/memberships', () => createPage(firms.map(createMembership)));
   }
 
   setError<Method extends HttpMethod>(

@@ -8,6 +8,7 @@ import type { CaptureTarget, Draft, ImagePage } from '@/src/features/capture/lib
 import type { Grouping } from '@/src/features/capture/lib/draft-importer';
 import { createCaptureSession } from '@/src/features/capture/stores/capture-session';
 import type { UploadJobInput } from '@/src/features/uploads/lib/upload-job';
+import { waitForDelay } from '@/src/shared/lib/delay';
 
 import { createFakeServices } from './fakes/fake-services';
 import { HARBOUR_FIRM, TEST_USER } from './fixtures';
@@ -93,7 +94,7 @@ export class TestCapture {
     const { renderJpeg } = imageEditor;
     imageEditor.renderJpeg = async (uri, edits) => {
       const image = await renderJpeg(uri, edits);
-      await new Promise((resolve) => setTimeout(resolve, delayMs));
+      await waitForDelay(delayMs);
       return image;
     };
   }

@@ -3,8 +3,7 @@ import type { AxiosError } from 'axios';
 import type { Schemas } from './types';
 
 /** The server's error codes, and three for a call that got no error body from the server. */
-export type ApiErrorCode =
-  Schemas['ErrorCode'] | 'network_error' | 'timeout' | 'unexpected_response';
+type ApiErrorCode = Schemas['ErrorCode'] | 'network_error' | 'timeout' | 'unexpected_response';
 
 interface ApiErrorDetails {
   status?: number;

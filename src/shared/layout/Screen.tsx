@@ -40,6 +40,7 @@ export function Screen({
       <View
         collapsable={false}
         aria-hidden={isDisabled}
+        aria-disabled={isDisabled}
         style={[styles.body, isDisabled && styles.disabledBody]}
       >
         {isScrollable ? (

@@ -16,9 +16,6 @@ export function getErrorMessage(error: unknown, t: TFunction): string {
     case 'not_found':
     case 'invitation_unavailable':
     case 'validation_failed':
-    case 'file_too_large':
-    case 'image_too_large':
-    case 'unsupported_file_type':
       return t(`errors.${error.code}`);
     case 'rate_limited':
       return getRateLimitMessage(error.retryAfterSeconds ?? SECONDS_PER_MINUTE, t);

@@ -12,7 +12,7 @@ function createTestList() {
     () => new Promise<TestPage>((resolve, reject) => requests.push({ resolve, reject })),
   );
   const { refreshItems, loadMoreItems } = store.getState();
-  const completeWith = (load: () => Promise<void>) => (page: TestPage) => {
+  const createPageResolver = (load: () => Promise<void>) => (page: TestPage) => {
     const completion = load();
     requests.at(-1)?.resolve(page);
     return completion;
@@ -20,24 +20,24 @@ function createTestList() {
   return {
     store,
     requests,
-    refreshWith: completeWith(refreshItems),
-    loadMoreWith: completeWith(loadMoreItems),
+    resolveRefresh: createPageResolver(refreshItems),
+    resolveNextPage: createPageResolver(loadMoreItems),
     getIds: () => store.getState().items.map((item) => item.id),
   };
 }
 
 it('appends the next page', async () => {
   const list = createTestList();
-  await list.refreshWith(createPage(['a'], 'after-a'));
+  await list.resolveRefresh(createPage(['a'], 'after-a'));
 
-  await list.loadMoreWith(createPage(['b']));
+  await list.resolveNextPage(createPage(['b']));
 
   expect(list.getIds()).toEqual(['a', 'b']);
 });
 
 it('requests nothing after the last page', async () => {
   const list = createTestList();
-  await list.refreshWith(createPage(['a']));
+  await list.resolveRefresh(createPage(['a']));
 
   await list.store.getState().loadMoreItems();
 
@@ -46,26 +46,26 @@ it('requests nothing after the last page', async () => {
 
 it('keeps later pages when a refresh overlaps the loaded items', async () => {
   const list = createTestList();
-  await list.refreshWith(createPage(['b', 'c'], 'after-c'));
-  await list.loadMoreWith(createPage(['d']));
+  await list.resolveRefresh(createPage(['b', 'c'], 'after-c'));
+  await list.resolveNextPage(createPage(['d']));
 
-  await list.refreshWith(createPage(['a', 'b'], 'after-b'));
+  await list.resolveRefresh(createPage(['a', 'b'], 'after-b'));
 
   expect(list.getIds()).toEqual(['a', 'b', 'c', 'd']);
 });
 
 it('drops the loaded items when a refresh would leave a gap before them', async () => {
   const list = createTestList();
-  await list.refreshWith(createPage(['y', 'z']));
+  await list.resolveRefresh(createPage(['y', 'z']));
 
-  await list.refreshWith(createPage(['a', 'b'], 'after-b'));
+  await list.resolveRefresh(createPage(['a', 'b'], 'after-b'));
 
   expect(list.store.getState()).toMatchObject(createPage(['a', 'b'], 'after-b'));
 });
 
 it('keeps the loaded items when a refresh fails', async () => {
   const list = createTestList();
-  await list.refreshWith(createPage(['a']));
+  await list.resolveRefresh(createPage(['a']));
   const refreshError = new Error('network failure');
 
   const refresh = list.store.getState().refreshItems();
@@ -78,7 +78,7 @@ it('keeps the loaded items when a refresh fails', async () => {
 it('ignores a response that arrives after the response of a later refresh', async () => {
   const list = createTestList();
   const earlierRefresh = list.store.getState().refreshItems();
-  await list.refreshWith(createPage(['current']));
+  await list.resolveRefresh(createPage(['current']));
 
   list.requests[0]?.resolve(createPage(['stale']));
   await earlierRefresh;

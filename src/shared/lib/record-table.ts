@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { createPrefixedStorage, type KeyValueStorage } from './key-value-storage';
 
-export interface RecordFormat<Value> {
+interface RecordFormat<Value> {
   tableName: string;
   /** A change to `schema` that rejects stored records needs a new version and a migration. */
   formatVersion: number;
@@ -11,7 +11,7 @@ export interface RecordFormat<Value> {
 
 export class InvalidRecordError extends Error {}
 
-export interface RecordTable<Value> {
+interface RecordTable<Value> {
   /** Rejects with InvalidRecordError, and keeps the record, when it does not match the format. */
   readRecord: (id: string) => Promise<Value | null>;
   writeRecord: (id: string, value: Value) => Promise<void>;

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import type { SecureStorage } from '@/src/device/secure-storage';
+import { waitForDelay } from '@/src/shared/lib/delay';
 import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
 import { createRecordTable } from '@/src/shared/lib/record-table';
 
@@ -15,7 +16,7 @@ export interface Credentials {
   token: string;
 }
 
-export interface CredentialStorage {
+interface CredentialStorage {
   readCredentials: () => Promise<Credentials | null>;
   writeCredentials: (credentials: Credentials) => Promise<void>;
   removeCredentials: () => Promise<void>;
@@ -36,7 +37,7 @@ export function createCredentialStorage(
       return await secureStorage.getItem(TOKEN_KEY);
     } catch (error) {
       if (attemptNumber === TOKEN_READ_ATTEMPT_COUNT) throw error;
-      await new Promise((resolve) => setTimeout(resolve, TOKEN_READ_DELAY_MS));
+      await waitForDelay(TOKEN_READ_DELAY_MS);
       return readToken(attemptNumber + 1);
     }
   }

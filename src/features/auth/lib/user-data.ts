@@ -13,7 +13,7 @@ export interface UserData {
   /** The parent of all the user's files, relative to the document directory. */
   directoryPath: string;
   /** Removes the records and files, and rejects later writes by work that is still in flight. */
-  deleteAll: () => Promise<void>;
+  deleteUserData: () => Promise<void>;
 }
 
 export function openUserData(
@@ -34,7 +34,7 @@ export function openUserData(
         await storage.setItem(key, value);
       },
     },
-    deleteAll: async () => {
+    deleteUserData: async () => {
       isDeleted = true;
       const keys = await storage.getAllKeys();
       await Promise.all(keys.map((key) => storage.removeItem(key)));
@@ -56,7 +56,7 @@ export async function registerAccount(
   const accountTable = createRecordTable(appStorage, ACCOUNT_FORMAT);
   for (const otherUserId of await accountTable.listIds()) {
     if (otherUserId !== userId && (await accountTable.readRecord(otherUserId)) === email) {
-      await openUserData(otherUserId, appStorage, fileStorage).deleteAll();
+      await openUserData(otherUserId, appStorage, fileStorage).deleteUserData();
     }
   }
   await accountTable.writeRecord(userId, email);

@@ -68,7 +68,7 @@ export function createAuthStore(
 
       await runExclusively(async () => {
         // The token goes last: after an interruption, its next 401 repeats the deletion.
-        if (reason === 'account_deleted') await session.userData.deleteAll();
+        if (reason === 'account_deleted') await session.userData.deleteUserData();
         if (!isCurrentSession) return;
         await Promise.allSettled([
           credentialStorage.removeCredentials(),

@@ -9,7 +9,7 @@ import { BatchHeader, type BatchProps } from './BatchHeader';
 import { BatchRow } from './BatchRow';
 
 // By default the list would scroll after a visible row that moves to another section.
-const FIXED_SCROLL_OFFSET = { disabled: true };
+const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
 export function BatchList(props: BatchProps): ReactNode {
   return (
@@ -18,7 +18,7 @@ export function BatchList(props: BatchProps): ReactNode {
       keyExtractor={({ item }) => item.draft.id}
       renderItem={({ item: entry }) => <BatchRow entry={entry} />}
       ListHeaderComponent={<BatchHeader {...props} />}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
+      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
     />
   );

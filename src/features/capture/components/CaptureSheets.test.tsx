@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getCreateRequests, pickReceipts } from '@/test/capture-steps';
-import {
-  createDocumentRequest,
-  createMembership,
-  createPage,
-  HARBOUR_FIRM,
-  RIDGELINE_FIRM,
-} from '@/test/fixtures';
+import { createDocumentRequest, createPage, HARBOUR_FIRM, RIDGELINE_FIRM } from '@/test/fixtures';
 import { enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
 import { FakeDocumentRoutes } from '@/test/uploads/fake-document-routes';
 
@@ -17,10 +11,6 @@ beforeEach(() => {
   app = new TestApp();
   new FakeDocumentRoutes(app.server, app.services.fileStorage);
 });
-
-function setFirms(firms: (typeof HARBOUR_FIRM)[]) {
-  app.server.setHandler('get', '/memberships', () => createPage(firms.map(createMembership)));
-}
 
 function sharePdf(content = 'electricity') {
   const uri = app.services.fileStorage.addTemporaryFile(`%PDF-1.7 ${content}`);
@@ -99,11 +89,11 @@ describe('incoming share', () => {
   });
 
   it('waits until the client has a firm', async () => {
-    setFirms([]);
+    app.server.setFirms([]);
     sharePdf();
     await app.launchSignedIn();
 
-    setFirms([HARBOUR_FIRM]);
+    app.server.setFirms([HARBOUR_FIRM]);
     await app.setAppState('active');
 
     expect(await screen.findByText('invoice.pdf')).toBeOnTheScreen();
@@ -111,7 +101,7 @@ describe('incoming share', () => {
 
   describe('with several firms', () => {
     beforeEach(async () => {
-      setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
+      app.server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
       await app.launchSignedIn();
       await runAndFlush(sharePdf);
     });
@@ -143,7 +133,7 @@ describe('incoming share', () => {
 it('offers a copy of a draft whose firm removed the client while the app was closed', async () => {
   await app.launchSignedIn();
   await pickReceipts(app);
-  setFirms([]);
+  app.server.setFirms([]);
   await app.restart();
 
   await pressControl(/Save a copy/);
@@ -153,10 +143,10 @@ it('offers a copy of a draft whose firm removed the client while the app was clo
 
 describe('when one of two firms removes the client during a review', () => {
   beforeEach(async () => {
-    setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
+    app.server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
     await app.launchSignedIn();
     await pickReceipts(app);
-    setFirms([RIDGELINE_FIRM]);
+    app.server.setFirms([RIDGELINE_FIRM]);
     await app.emitServerEvent('membership:removed', { firmId: HARBOUR_FIRM.id });
   });
 

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Draft } from '@/src/features/capture/lib/draft';
-import {
-  DOCUMENT_CATEGORIES,
-  getCategoryLabel,
-} from '@/src/features/documents/lib/document-labels';
+import { getCategoryLabel } from '@/src/features/documents/lib/document-labels';
+import { DOCUMENT_CATEGORIES } from '@/src/shared/lib/document-categories';
 import { Chip } from '@/src/shared/ui/Chip';
 import { spacing } from '@/src/theme/tokens';
 

@@ -8,7 +8,7 @@ import { toPixelRegion } from '@/src/features/capture/lib/page-layout';
 import { spacing } from '@/src/theme/tokens';
 
 import { CropFrame } from './CropFrame';
-import { PageImage } from './PageImage';
+import { DraftPageImage } from './DraftPageImage';
 
 /** Keeps the handles whole, and clear of Android's back gesture at the edges of the screen. */
 const IMAGE_MARGIN = spacing.xxl;
@@ -47,7 +47,7 @@ export function CropCanvas({ page, crop, onRectChange }: CropCanvasProps): React
       {scale > 0 && (
         <>
           <View style={[styles.image, rotateSize(size, crop.rotationDegrees), { transform }]}>
-            <PageImage path={page.uncroppedPath} contentFit="contain" />
+            <DraftPageImage path={page.uncroppedPath} contentFit="contain" />
           </View>
           <CropFrame rect={crop.rect} imageBounds={imageBounds} onRectChange={onRectChange} />
         </>

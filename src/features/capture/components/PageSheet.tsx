@@ -16,7 +16,7 @@ import { Text } from '@/src/shared/ui/Text';
 import { makeStyles } from '@/src/theme/make-styles';
 import { radii, spacing } from '@/src/theme/tokens';
 
-import { PageImage } from './PageImage';
+import { DraftPageImage } from './DraftPageImage';
 
 const PREVIEW_HEIGHT_RATIO = 0.52;
 
@@ -67,7 +67,7 @@ export function PageSheet({ draft, pageId, onClose }: PageSheetProps): ReactNode
         onClose={onClose}
       >
         <View style={[styles.preview, { height: height * PREVIEW_HEIGHT_RATIO }]}>
-          <PageImage path={page.path} contentFit="contain" />
+          <DraftPageImage path={page.path} contentFit="contain" />
         </View>
         {pages.length > 1 && (
           <View style={styles.orderActions}>

@@ -11,7 +11,7 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import { makeStyles } from '@/src/theme/make-styles';
 import { BAR_MAX_FONT_SCALE, radii, spacing } from '@/src/theme/tokens';
 
-import { PageImage } from './PageImage';
+import { DraftPageImage } from './DraftPageImage';
 import { PageSheet } from './PageSheet';
 
 export const PAGE_TILE_SIZE = { width: 84, height: 108 };
@@ -44,7 +44,7 @@ export function PageStrip({ draft }: { draft: Draft }): ReactNode {
             {page.kind === 'pending' ? (
               <Spinner />
             ) : (
-              <PageImage path={page.path} contentFit="cover" />
+              <DraftPageImage path={page.path} contentFit="cover" />
             )}
             <View style={styles.badge}>
               {pageCount > 1 && (

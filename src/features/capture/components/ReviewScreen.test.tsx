@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { waitForDelay } from '@/src/shared/lib/delay';
 import { getCreateRequests, pickReceipts } from '@/test/capture-steps';
 import { createDocument, createDocumentRequest, createPage } from '@/test/fixtures';
 import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
@@ -188,7 +189,7 @@ describe('several receipts', () => {
   it('offers no document for editing once Send all has started', async () => {
     await pickReceipts(app, [RECEIPT_TEXT, TEXT_WITHOUT_TOTAL]);
     jest.spyOn(app.services.fileStorage, 'copyFile').mockImplementationOnce(async () => {
-      await new Promise((resolve) => setTimeout(resolve, 1000));
+      await waitForDelay(1000);
     });
     const row = screen.getByRole('button', { name: /Coastal Fuel/ });
     await pressControl('Send all 2');

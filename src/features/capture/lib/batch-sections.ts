@@ -2,7 +2,7 @@ import { findReviewIssue, type ReviewItem } from './review-items';
 
 const SECTION_ORDER = ['flagged', 'ready', 'processing'] as const;
 
-export type BatchSection = (typeof SECTION_ORDER)[number];
+type BatchSection = (typeof SECTION_ORDER)[number];
 
 export interface BatchEntry {
   item: ReviewItem;

@@ -17,7 +17,7 @@ interface Dependencies extends Pick<UploadQueue, 'enqueueUploadJob'> {
   pageRenderer: PageRenderer;
 }
 
-export type SendResult = 'queued' | 'file_refused' | 'invalid_field' | 'no_drafts';
+type SendResult = 'queued' | 'file_refused' | 'invalid_field' | 'no_drafts';
 
 /** When a method rejects, each draft that did not reach the upload queue is still a draft. */
 export interface BatchSender {
@@ -29,7 +29,7 @@ export interface BatchSender {
 
 export function createBatchSender(dependencies: Dependencies): BatchSender {
   const { draftStore, draftFiles, draftImporter, pageRenderer, enqueueUploadJob } = dependencies;
-  const runInOrder = pLimit(1);
+  const runExclusively = pLimit(1);
 
   async function enqueueDraft(draft: Draft): Promise<void> {
     const pages = draft.pages.filter((page) => page.kind !== 'pending');
@@ -82,10 +82,10 @@ export function createBatchSender(dependencies: Dependencies): BatchSender {
   }
 
   return {
-    sendBatch: (firmId) => runInOrder(sendBatch, firmId),
+    sendBatch: (firmId) => runExclusively(sendBatch, firmId),
     resumeSubmittedDrafts: () => {
       const submittedDrafts = draftStore.getState().drafts.filter(({ isSubmitted }) => isSubmitted);
-      return runInOrder(enqueueDrafts, submittedDrafts);
+      return runExclusively(enqueueDrafts, submittedDrafts);
     },
   };
 }

@@ -1,4 +1,5 @@
 import type { ImageRegion, ImageSize } from '@/src/device/image-editor';
+import { clampValue } from '@/src/shared/lib/clamp-value';
 
 import type { Crop, Rect } from './draft';
 
@@ -24,11 +25,6 @@ export function rotateRect(rect: Rect, degrees: number): Rect {
 /** Turns the page clockwise by 90 degrees and keeps the same content selected. */
 export function rotateCrop({ rotationDegrees, rect }: Crop): Crop {
   return { rotationDegrees: NEXT_ROTATION_DEGREES[rotationDegrees], rect: rotateRect(rect, 90) };
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Moves `edges` as far as the image's bounds and the minimum size allow. */

@@ -89,7 +89,7 @@ describe('refusals', () => {
     ['unsupported_type', 'PK\x03\x04'],
     ['empty', ''],
     ['too_large', '%PDF-'.padEnd(MAX_FILE_BYTES + 1)],
-  ])('names a file that is refused as %s and imports the next one', async (reason, content) => {
+  ])('refuses only the %s file of several', async (reason, content) => {
     await capture.addFiles([
       capture.createFile('bad.pdf', content),
       capture.createFile('good.pdf'),
@@ -113,14 +113,14 @@ describe('refusals', () => {
     expect(capture.state.refusals).toEqual([{ fileName: 'cloud.pdf', reason: 'unreadable' }]);
   });
 
-  it('refuses a 21st page and keeps the first 20', async () => {
+  it('refuses only the 21st page', async () => {
     await capture.addFiles(capture.createPhotos(21), { grouping: 'pages' });
 
     expect(capture.state.refusals).toEqual([{ fileName: 'photo-21.jpg', reason: 'page_limit' }]);
     expect(getPageCounts()).toEqual([20]);
   });
 
-  it('refuses a 51st document and keeps the first 50', async () => {
+  it('refuses only the 51st document', async () => {
     await capture.addFiles(capture.createPhotos(51));
 
     expect(capture.state.refusals).toEqual([{ fileName: 'photo-51.jpg', reason: 'batch_limit' }]);

@@ -41,7 +41,7 @@ export interface DraftImporter {
 
 export function createDraftImporter(dependencies: Dependencies): DraftImporter {
   const { draftStore, draftFiles, fileStorage, pageRenderer } = dependencies;
-  const runInOrder = pLimit(1);
+  const runExclusively = pLimit(1);
 
   async function storePage({ uri, name, extension }: InspectedFile): Promise<DraftPage> {
     const id = createId();
@@ -95,7 +95,7 @@ export function createDraftImporter(dependencies: Dependencies): DraftImporter {
 
   function queueImport(draftId: string, target: CaptureTarget, file: InspectedFile): Promise<void> {
     draftStore.setState((state) => ({ incomingDraftIds: [...state.incomingDraftIds, draftId] }));
-    return runInOrder(async () => {
+    return runExclusively(async () => {
       try {
         await importFile(draftId, target, file);
       } catch (error) {
@@ -125,6 +125,7 @@ export function createDraftImporter(dependencies: Dependencies): DraftImporter {
       void pageRenderer.renderPendingPages();
     },
 
-    waitForBatch: (firmId) => runInOrder(() => selectBatch(draftStore.getState().drafts, firmId)),
+    waitForBatch: (firmId) =>
+      runExclusively(() => selectBatch(draftStore.getState().drafts, firmId)),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { DOCUMENT_CATEGORIES } from '@/src/features/documents/lib/document-labels';
+import { DOCUMENT_CATEGORIES } from '@/src/shared/lib/document-categories';
 
 export const MAX_PAGE_COUNT = 20;
 export const MAX_BATCH_SIZE = 50;

@@ -19,7 +19,7 @@ export interface InspectedFile extends PickedFile {
   extension: FileExtension;
 }
 
-export type RefusalReason =
+type RefusalReason =
   | 'unsupported_type'
   | 'too_large'
   | 'empty'

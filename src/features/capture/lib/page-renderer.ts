@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { StorageFullError, type FileStorage } from '@/src/device/file-storage';
 import type { ImageEditor } from '@/src/device/image-editor';
 import type { DraftStore } from '@/src/features/capture/stores/draft-store';
+import { waitForDelay } from '@/src/shared/lib/delay';
 import { createId } from '@/src/shared/lib/id';
 
 import { NO_CROP } from './crop-geometry';
@@ -151,7 +152,7 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
       if (error instanceof FileRefusedError) {
         await refusePage(draftId, page, error);
       } else {
-        await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
+        await waitForDelay(RETRY_DELAY_MS);
       }
     }
     return true;

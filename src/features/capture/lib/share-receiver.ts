@@ -28,7 +28,7 @@ export function createShareReceiver({
   addFiles,
 }: Dependencies): ShareReceiver {
   // One share can be reported twice. The second call runs after the first has cleared the files.
-  const runInOrder = pLimit(1);
+  const runExclusively = pLimit(1);
 
   async function identifyFile(uri: string): Promise<string> {
     // Hashing reads the whole file into memory, and another app can share a file of any size.
@@ -43,7 +43,7 @@ export function createShareReceiver({
   }
 
   return (firms) =>
-    runInOrder(async () => {
+    runExclusively(async () => {
       const files = await fileSharing.getIncomingFiles().catch(() => null);
       if (!files) {
         // A share that cannot be read would otherwise fail again on every foregrounding.

@@ -7,7 +7,7 @@ export type AmountError =
   | 'amount_too_large'
   | 'other_currency';
 
-export type AmountResult = { value: string; error?: never } | { value: null; error: AmountError };
+type AmountResult = { value: string; error?: never } | { value: null; error: AmountError };
 
 /** The server's limit. */
 const MAX_INTEGER_DIGITS = 15;

@@ -68,12 +68,12 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
     isActive: false,
   }));
   const { getState, setState } = store;
-  const runInOrder = pLimit(1);
+  const runExclusively = pLimit(1);
   const failedWrites: (() => Promise<void>)[] = [];
 
   /** `write` stores the state that is current when it runs, so it is safe to repeat later. */
   function queueWrite(write: () => Promise<void>): Promise<void> {
-    return runInOrder(write).catch(() => {
+    return runExclusively(write).catch(() => {
       failedWrites.push(write);
       setState({ hasSaveFailed: true });
     });

@@ -9,6 +9,7 @@ import {
   type CaptureTarget,
 } from '@/src/features/capture/lib/draft';
 import type { DraftImporter, Grouping } from '@/src/features/capture/lib/draft-importer';
+import { waitForDelay } from '@/src/shared/lib/delay';
 import type { KeyValueStorage } from '@/src/shared/lib/key-value-storage';
 import { createRecordTable } from '@/src/shared/lib/record-table';
 
@@ -59,7 +60,7 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
     schema: captureTargetSchema,
   });
   // All pickers share the target record and the pending photos, so one runs at a time.
-  const runInOrder = pLimit(1);
+  const runExclusively = pLimit(1);
 
   async function chooseGrouping(
     target: CaptureTarget,
@@ -88,7 +89,7 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
       const isPhotoStored = result.files.length > 0 && refusals.length === 0 && !hasSaveFailed;
       const isBatchFull = selectBatch(drafts, target.firm.id).length >= MAX_BATCH_SIZE;
       if (isContinuous && isPhotoStored && !isBatchFull) {
-        await new Promise((resolve) => setTimeout(resolve, CAMERA_DISMISSAL_MS));
+        await waitForDelay(CAMERA_DISMISSAL_MS);
         if (draftStore.getState().isActive) await takePhotos(target, isContinuous);
       }
     }
@@ -105,7 +106,7 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
       closeSourceSheet: () => set({ isSourceSheetOpen: false }),
 
       captureFiles: (source, target, { isContinuous } = { isContinuous: false }) =>
-        runInOrder(async () => {
+        runExclusively(async () => {
           // Another user's pending photo must not be recovered for this target.
           filePicker.deletePendingPhotos();
           // The record serves only a recovery, so a failed write does not withhold the picker.
@@ -136,7 +137,7 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
       },
 
       recoverPendingPhotos: () =>
-        runInOrder(async () => {
+        runExclusively(async () => {
           const target = await targetTable.readRecord(TARGET_RECORD_ID);
           if (!target) return false;
           const photos = filePicker.getPendingPhotos();

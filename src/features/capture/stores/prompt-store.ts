@@ -14,14 +14,14 @@ export type PromptStore<Answer> = StoreApi<PromptState<Answer>>;
 
 /** Lets an import await a question that a sheet shows. */
 export function createPromptStore<Answer>(): PromptStore<Answer> {
-  const runInOrder = pLimit(1);
+  const runExclusively = pLimit(1);
   let resolveAnswer: ((answer: Answer | null) => void) | undefined;
 
   return createStore((set) => ({
     isOpen: false,
     fileCount: 0,
     requestAnswer: (fileCount) =>
-      runInOrder(
+      runExclusively(
         () =>
           new Promise<Answer | null>((resolve) => {
             resolveAnswer = resolve;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import type { Schemas } from '@/src/api/types';
-import { DOCUMENT_CATEGORIES } from '@/src/features/documents/lib/document-labels';
+import { DOCUMENT_CATEGORIES } from '@/src/shared/lib/document-categories';
 import { Chip } from '@/src/shared/ui/Chip';
 import { spacing } from '@/src/theme/tokens';
 

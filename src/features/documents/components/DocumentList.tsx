@@ -25,7 +25,7 @@ import { GroupedRow } from './GroupedRow';
 import { OfflineListNote } from './OfflineListNote';
 
 // FlashList would otherwise anchor the first row, and add a new document above the screen.
-const SCROLL_ANCHORING = { disabled: true };
+const DISABLED_SCROLL_ANCHORING = { disabled: true };
 
 interface DocumentListProps {
   list: DocumentEntryList;
@@ -98,7 +98,7 @@ export function DocumentList({
         if (!loadMoreError) void loadMoreItems();
       }}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={DISABLED_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import axios from 'axios';
 
+import { waitForDelay } from '@/src/shared/lib/delay';
 import * as badgeModule from '@/src/shared/ui/Badge';
 import { HttpError } from '@/test/fake-server';
 import { createDocument, createPage } from '@/test/fixtures';
@@ -47,7 +48,7 @@ it('loads the list on Retry after a failure', async () => {
 it('does not repeat a failed request for the next page', async () => {
   app.server.setHandler('get', LIST_PATH, async ({ query }) => {
     if (!query.cursor) return createPage(DOCUMENTS, 'next');
-    await new Promise((resolve) => setTimeout(resolve, 100));
+    await waitForDelay(100);
     throw new HttpError(500, 'internal_error');
   });
   await openDocumentsTab();

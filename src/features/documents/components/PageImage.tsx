@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { usePageSource } from '@/src/features/documents/hooks/usePageSource';
 import type { DocumentEntry } from '@/src/features/documents/lib/document-entry';
 import { useOnResume } from '@/src/shared/hooks/useOnResume';
+import { Button } from '@/src/shared/ui/Button';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Spinner } from '@/src/shared/ui/Spinner';
 import { Text } from '@/src/shared/ui/Text';

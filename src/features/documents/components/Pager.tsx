@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { Size } from '@/src/features/documents/lib/zoom';
+import { clampValue } from '@/src/shared/lib/clamp-value';
 
 // The visible page and its two neighbours. A decoded page takes up to 23 MB.
 const MOUNTED_PAGE_COUNT = 3;
@@ -55,7 +56,7 @@ export function Pager({
           windowSize={MOUNTED_PAGE_COUNT}
           onScroll={({ nativeEvent: { contentOffset } }) => {
             const nearestIndex = Math.round(contentOffset.x / size.width);
-            onPageChange(Math.min(Math.max(nearestIndex, 0), pageCount - 1));
+            onPageChange(clampValue(nearestIndex, 0, pageCount - 1));
           }}
         />
       )}

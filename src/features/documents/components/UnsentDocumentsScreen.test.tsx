@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { HttpError } from '@/test/fake-server';
-import { createMembership, createPage } from '@/test/fixtures';
+import { HARBOUR_FIRM } from '@/test/fixtures';
 import { advanceTime, pressControl, TestApp } from '@/test/test-app';
 import { FakeDocumentRoutes } from '@/test/uploads/fake-document-routes';
 import { storeJob } from '@/test/uploads/store-job';
@@ -10,7 +10,7 @@ let app: TestApp;
 
 beforeEach(async () => {
   app = new TestApp();
-  app.server.setHandler('get', '/memberships', () => createPage([]));
+  app.server.setFirms([]);
   app.server.setError(
     'post',
     '/firms/{firmId}/documents',
@@ -45,7 +45,7 @@ it('deletes the files once the discard is confirmed', async () => {
 
 it('sends the documents when the client rejoins the firm', async () => {
   const routes = new FakeDocumentRoutes(app.server, app.services.fileStorage);
-  app.server.setHandler('get', '/memberships', () => createPage([createMembership()]));
+  app.server.setFirms([HARBOUR_FIRM]);
 
   await app.setAppState('active');
   await advanceTime(1000);

@@ -5,13 +5,6 @@ import { formatMoney } from '@/src/shared/lib/money';
 
 export const DEFAULT_CURRENCY = 'AUD';
 
-export const DOCUMENT_CATEGORIES = [
-  'receipt',
-  'invoice',
-  'statement',
-  'other',
-] as const satisfies Schemas['DocumentCategory'][];
-
 /** The fields that a draft, a queued document and an uploaded document share. */
 export type DocumentFields = Pick<
   Schemas['DocumentCreate'],

@@ -1,3 +1,5 @@
+import { clampValue } from '@/src/shared/lib/clamp-value';
+
 const MAX_SCALE = 6;
 
 export interface Size {
@@ -5,13 +7,13 @@ export interface Size {
   height: number;
 }
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** `x` and `y` move the content after it is scaled about the centre of its frame. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 
@@ -24,15 +26,15 @@ export function panZoom({ scale, x, y }: Zoom, offset: Point, frame: Size): Zoom
   const maxY = (frame.height * (scale - 1)) / 2;
   return {
     scale,
-    x: Math.min(Math.max(x + offset.x, -maxX), maxX),
-    y: Math.min(Math.max(y + offset.y, -maxY), maxY),
+    x: clampValue(x + offset.x, -maxX, maxX),
+    y: clampValue(y + offset.y, -maxY, maxY),
   };
 }
 
 /** Multiplies the scale by `factor`, and keeps the content under `focalPoint` in position. */
 export function scaleZoom(zoom: Zoom, factor: number, focalPoint: Point, frame: Size): Zoom {
   'worklet';
-  const scale = Math.min(Math.max(zoom.scale * factor, 1), MAX_SCALE);
+  const scale = clampValue(zoom.scale * factor, 1, MAX_SCALE);
   const growth = scale / zoom.scale - 1;
   const offset = {
     x: (frame.width / 2 + zoom.x - focalPoint.x) * growth,

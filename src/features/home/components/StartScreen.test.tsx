@@ -2,13 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Schemas } from '@/src/api/types';
 import { HttpError } from '@/test/fake-server';
-import {
-  createInvitation,
-  createMembership,
-  createPage,
-  HARBOUR_FIRM,
-  RIDGELINE_FIRM,
-} from '@/test/fixtures';
+import { createInvitation, createPage, HARBOUR_FIRM, RIDGELINE_FIRM } from '@/test/fixtures';
 import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
 
 let app: TestApp;
@@ -17,16 +11,12 @@ beforeEach(() => {
   app = new TestApp();
 });
 
-function setFirms(...firms: (typeof HARBOUR_FIRM)[]) {
-  app.server.setHandler('get', '/memberships', () => createPage(firms.map(createMembership)));
-}
-
 function setInvitations(...invitations: Schemas['InvitationResponse'][]) {
   app.server.setHandler('get', '/invitations', () => createPage(invitations));
 }
 
 describe('without a workspace', () => {
-  beforeEach(() => setFirms());
+  beforeEach(() => app.server.setFirms([]));
 
   it('shows a new invitation after Refresh', async () => {
     await app.launchSignedIn();
@@ -105,7 +95,7 @@ describe('with a workspace', () => {
   });
 
   it('reopens the selected firm after a restart', async () => {
-    setFirms(HARBOUR_FIRM, RIDGELINE_FIRM);
+    app.server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
     await app.launchSignedIn();
     await pressControl(/switch firm/);
     await pressControl(/Ridgeline Tax/, 'radio');
@@ -116,7 +106,7 @@ describe('with a workspace', () => {
   });
 
   it('removes only the workspace that answers 403', async () => {
-    setFirms(HARBOUR_FIRM, RIDGELINE_FIRM);
+    app.server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
     await app.launchSignedIn();
     app.server.setHandler('get', '/firms/{firmId}/documents', ({ path }) => {
       if (path.firmId === HARBOUR_FIRM.id) throw new HttpError(403, 'membership_required');

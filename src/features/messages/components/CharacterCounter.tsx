@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/src/shared/ui/Text';
 import { BAR_MAX_FONT_SCALE } from '@/src/theme/tokens';
 
-const MAX_DISPLAYED_COUNT = 200;
+const COUNTER_THRESHOLD = 200;
 
 /** Renders nothing until the text is near the limit. */
 export function CharacterCounter({ remainingCount }: { remainingCount: number }): ReactNode {
   const { t } = useTranslation();
   const isTooLong = remainingCount < 0;
 
-  if (remainingCount > MAX_DISPLAYED_COUNT) return null;
+  if (remainingCount > COUNTER_THRESHOLD) return null;
   return (
     <Text
       role={isTooLong ? 'alert' : undefined}

@@ -6,8 +6,8 @@ import { FakeMessageThread, serveMessageThreads } from '@/test/fake-message-thre
 import {
   createDocument,
   createDocumentRequest,
-  createMembership,
   createPage,
+  HARBOUR_FIRM,
   RIDGELINE_FIRM,
 } from '@/test/fixtures';
 import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
@@ -22,9 +22,7 @@ beforeEach(async () => {
   thread = new FakeMessageThread();
   serveMessageThreads(app, [thread, new FakeMessageThread(RIDGELINE_FIRM.id)]);
   const { server } = app;
-  server.setHandler('get', '/memberships', () =>
-    createPage([createMembership(), createMembership(RIDGELINE_FIRM)]),
-  );
+  server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
   server.setHandler('get', '/firms/{firmId}/requests', () => createPage([createDocumentRequest()]));
   server.setHandler('get', '/firms/{firmId}/documents/{documentId}', () => createDocument());
   await app.launchSignedIn();
@@ -141,6 +139,14 @@ describe('asking about something', () => {
   }
 
   it('keeps text that was typed before a restart', async () => {
+    await enterText('Message', 'Hi Mia');
+
+    await app.restart('/messages');
+
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hi Mia');
+  });
+
+  it('appends the suggestion to restored text', async () => {
     await enterText('Message', 'Hi Mia');
     await app.restart();
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { takePhoto } from '@/test/capture-steps';
 import { FakeMessageThread, serveMessageThreads } from '@/test/fake-message-thread';
 import { HttpError } from '@/test/fake-server';
-import { createMembership, createPage, HARBOUR_FIRM, RIDGELINE_FIRM } from '@/test/fixtures';
+import { HARBOUR_FIRM, RIDGELINE_FIRM } from '@/test/fixtures';
 import { advanceTime, pressControl, TestApp } from '@/test/test-app';
 
 let app: TestApp;
@@ -15,9 +15,7 @@ beforeEach(async () => {
   harbourThread = new FakeMessageThread();
   ridgelineThread = new FakeMessageThread(RIDGELINE_FIRM.id);
   serveMessageThreads(app, [harbourThread, ridgelineThread]);
-  app.server.setHandler('get', '/memberships', () =>
-    createPage([createMembership(), createMembership(RIDGELINE_FIRM)]),
-  );
+  app.server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
   await app.launchSignedIn();
 });
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { ApiError } from '@/src/api/api-error';
 import type { MessageTransport } from '@/src/features/messages/lib/message-transport';
+import { waitForDelay } from '@/src/shared/lib/delay';
 import { FakeMessageThread } from '@/test/fake-message-thread';
 
 import { createMessageStores, loadMessageStores, type MessageStores } from './message-stores';
@@ -98,7 +99,7 @@ it('restores unsent messages as failed, in the order they were written', async (
 
 it('sends messages in order when the first is slow', async () => {
   jest.spyOn(transport, 'sendMessage').mockImplementationOnce(async (message) => {
-    await new Promise((resolve) => setTimeout(resolve, 500));
+    await waitForDelay(500);
     return server.addMessage('client', message);
   });
 

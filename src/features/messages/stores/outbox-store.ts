@@ -46,7 +46,7 @@ export function createOutboxStore(
     formatVersion: 1,
     schema: unsentMessageSchema,
   });
-  // The server handles events concurrently, so two messages in flight could swap places.
+  // The server handles events concurrently, so two messages in flight could be stored out of order.
   const runSendExclusively = pLimit(1);
 
   return createStore<OutboxState>((set, get) => {

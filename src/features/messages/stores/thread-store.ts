@@ -8,7 +8,7 @@ import type {
 } from '@/src/features/messages/lib/message-transport';
 import type { Page } from '@/src/shared/lib/list-store';
 
-export interface ThreadState {
+interface ThreadState {
   /** The messages that the server has stored, oldest first. */
   messages: Message[];
   /** Whether the newest page has ever loaded. */

@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import type { DocumentRequest } from '@/src/features/requests/lib/document-request';
 import { i18n } from '@/src/i18n/i18n';
+import { takePhoto } from '@/test/capture-steps';
 import { HttpError } from '@/test/fake-server';
 import {
   createDocumentRequest,
-  createMembership,
   createPage,
   HARBOUR_FIRM,
   RIDGELINE_FIRM,
@@ -30,9 +30,7 @@ let requests: DocumentRequest[];
 beforeEach(() => {
   app = new TestApp();
   requests = [FUEL_REQUEST, RATES_REQUEST];
-  app.server.setHandler('get', '/memberships', () =>
-    createPage([createMembership(), createMembership(RIDGELINE_FIRM)]),
-  );
+  app.server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
   app.server.setHandler('get', '/firms/{firmId}/requests', ({ path }) =>
     createPage(requests.filter(({ firmId }) => firmId === path.firmId)),
   );
@@ -63,16 +61,9 @@ async function launchWithPermission() {
   await app.launchSignedIn();
 }
 
-async function takePhoto() {
-  const { filePicker, imageEditor } = app.services;
-  filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
-  await pressControl('Capture');
-  await pressControl(/^Camera/);
-}
-
 async function sendDocumentOffline() {
   await app.setOnline(false);
-  await takePhoto();
+  await takePhoto(app);
   await pressControl('Send to Harbour Accounting');
 }
 
@@ -184,7 +175,7 @@ describe('the reminder about unsent documents', () => {
 
   it('covers a photo that was never sent', async () => {
     await launchWithPermission();
-    await takePhoto();
+    await takePhoto(app);
 
     await app.setAppState('background');
 

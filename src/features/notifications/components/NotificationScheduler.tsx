@@ -7,8 +7,7 @@ import { useNotificationToggle } from '@/src/features/notifications/hooks/useNot
 import { useUnsentReminder } from '@/src/features/notifications/hooks/useUnsentReminder';
 import { createReminderScheduler } from '@/src/features/notifications/lib/reminder-scheduler';
 import { useOptionalCurrentWorkspace } from '@/src/features/workspaces/hooks/useWorkspaces';
-import { useAppStateChange } from '@/src/shared/hooks/useAppStateChange';
-import { useAsyncValue } from '@/src/shared/hooks/useAsyncValue';
+import { useSystemSetting } from '@/src/shared/hooks/useSystemSetting';
 
 import { PermissionRequester } from './PermissionRequester';
 
@@ -17,10 +16,9 @@ export function NotificationScheduler(): ReactNode {
   const [scheduler] = useState(() => createReminderScheduler(notifier));
   const workspace = useOptionalCurrentWorkspace();
   const isToggleOn = useNotificationToggle();
-  const { value: permission, reload: reloadPermission } = useAsyncValue(notifier.getPermission);
+  const { value: permission, reload: reloadPermission } = useSystemSetting(notifier.getPermission);
   const areRemindersEnabled = permission ? permission === 'granted' && isToggleOn : null;
 
-  useAppStateChange(reloadPermission);
   useDueDateReminders(scheduler, areRemindersEnabled);
   useUnsentReminder(scheduler, areRemindersEnabled);
   useNotificationTaps();

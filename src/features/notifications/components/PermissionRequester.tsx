@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 
 import { useServices } from '@/src/device/services';
 import { useSession } from '@/src/features/auth/hooks/useSession';
-import { useIsReminderUseful } from '@/src/features/notifications/hooks/useIsReminderUseful';
+import { useShouldRequestPermission } from '@/src/features/notifications/hooks/useShouldRequestPermission';
 import { useIsAppLocked } from '@/src/shared/hooks/useIsAppLocked';
 import { createRecordTable } from '@/src/shared/lib/record-table';
 
@@ -24,7 +24,7 @@ export function PermissionRequester({ firmId, onAnswered }: PermissionRequesterP
   const { notifier } = useServices();
   const { userData } = useSession();
   const isAppLocked = useIsAppLocked();
-  const isPermissionNeeded = useIsReminderUseful(firmId) && !isAppLocked;
+  const isPermissionNeeded = useShouldRequestPermission(firmId) && !isAppLocked;
 
   const requestPermissionOnce = useEffectEvent(async () => {
     // After one refusal, Android still reports the permission as undetermined.

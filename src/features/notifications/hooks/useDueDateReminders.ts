@@ -32,15 +32,15 @@ export function useDueDateReminders(scheduler: ReminderScheduler, isEnabled: boo
       );
     }
 
-    let abandonUpdate = startUpdate();
+    let cancelUpdate = startUpdate();
     const unsubscribeFunctions = workspaces.map(({ id }) =>
       getRequestList(id).subscribe(() => {
-        abandonUpdate();
-        abandonUpdate = startUpdate();
+        cancelUpdate();
+        cancelUpdate = startUpdate();
       }),
     );
     return () => {
-      abandonUpdate();
+      cancelUpdate();
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     };
   }, [scheduler, isEnabled, isLoaded, workspaces, getRequestList, t]);

@@ -51,12 +51,12 @@ it('schedules a reminder on the next plan after a failure', async () => {
   expect([...notifier.scheduledById.values()]).toEqual([REMINDER]);
 });
 
-it('stops scheduling when the plan is abandoned', async () => {
+it('stops scheduling when the plan is cancelled', async () => {
   const reminders = [REMINDER, { ...REMINDER, id: 'reminder-2' }];
-  const abandonPlan = scheduler.applyPlan(() => ({ reminders, obsoleteIds: [] }));
+  const cancelPlan = scheduler.applyPlan(() => ({ reminders, obsoleteIds: [] }));
   const scheduleNotification = jest
     .spyOn(notifier, 'scheduleNotification')
-    .mockImplementation(() => Promise.resolve(abandonPlan()));
+    .mockImplementation(() => Promise.resolve(cancelPlan()));
 
   await jest.runAllTimersAsync();
 

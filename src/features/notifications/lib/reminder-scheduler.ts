@@ -8,7 +8,7 @@ export interface ReminderPlan {
 }
 
 export interface ReminderScheduler {
-  /** Starts to apply a plan after any earlier one, and returns the function that abandons it. */
+  /** Starts to apply a plan after any earlier one, and returns the function that cancels it. */
   applyPlan: (createPlan: (scheduledIds: string[]) => ReminderPlan) => () => void;
 }
 
@@ -19,17 +19,17 @@ export function createReminderScheduler(notifier: Notifier): ReminderScheduler {
 
   return {
     applyPlan: (createPlan) => {
-      let isAbandoned = false;
+      let isCancelled = false;
 
       async function updateReminders(): Promise<void> {
-        if (isAbandoned) return;
+        if (isCancelled) return;
         const scheduledIds = await notifier.listScheduledIds();
         const { reminders, obsoleteIds } = createPlan(scheduledIds);
         await Promise.all(obsoleteIds.map((id) => notifier.cancelNotification(id)));
 
         for (const reminder of reminders) {
           // Sign-out clears all notifications, and none may be added after that.
-          if (isAbandoned) return;
+          if (isCancelled) return;
           const json = JSON.stringify(reminder);
           const isUnchanged =
             scheduledIds.includes(reminder.id) && scheduledJsonById.get(reminder.id) === json;
@@ -41,7 +41,7 @@ export function createReminderScheduler(notifier: Notifier): ReminderScheduler {
       // A plan is applied again whenever the app opens or closes, which repairs a failure.
       runExclusively(updateReminders).catch(() => null);
       return () => {
-        isAbandoned = true;
+        isCancelled = true;
       };
     },
   };

@@ -5,7 +5,7 @@ import type { ApiClient } from '@/src/api/api-client';
 import type { Schemas } from '@/src/api/types';
 
 export type Profile = Schemas['UserResponse'];
-export type ProfileChanges = Schemas['UserUpdate'];
+type ProfileChanges = Schemas['UserUpdate'];
 
 export interface ProfileState {
   /** Null until the first load succeeds. It is never written to the phone's storage. */

@@ -96,16 +96,22 @@ describe('detail', () => {
     expect(screen.getByRole('button', { name: 'Add document' })).toBeOnTheScreen();
   });
 
-  it('says that there is nothing to send when the request is cancelled', async () => {
-    serveRequests({ status: 'open' });
-    await app.launchSignedIn();
-    await pressControl(/Fuel receipts/);
-    serveRequests({ status: 'cancelled' });
+  describe('when the request is cancelled', () => {
+    beforeEach(async () => {
+      serveRequests({ status: 'open' });
+      await app.launchSignedIn();
+      await pressControl(/Fuel receipts/);
+      serveRequests({ status: 'cancelled' });
+      await emitRequestChange();
+    });
 
-    await emitRequestChange();
+    it('says that there is nothing to send', () => {
+      expect(screen.getByText(/Harbour Accounting no longer needs this/)).toBeOnTheScreen();
+    });
 
-    expect(screen.getByText(/Harbour Accounting no longer needs this/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Add document' })).toBeNull();
+    it('hides Add document', () => {
+      expect(screen.queryByRole('button', { name: 'Add document' })).toBeNull();
+    });
   });
 
   it('leads back to the list from an unknown request', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { showToast } from '@/src/shared/feedback/toast';
+import { takePhoto } from '@/test/capture-steps';
 import { createDocument } from '@/test/fixtures';
 import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
 
@@ -17,12 +18,9 @@ async function backgroundApp(durationMs: number) {
 }
 
 async function queueDocumentOffline() {
-  const { filePicker, imageEditor } = app.services;
-  filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
   await app.setOnline(false);
   await pressControl('Back');
-  await pressControl('Capture');
-  await pressControl(/^Camera/);
+  await takePhoto(app);
   await pressControl('Send to Harbour Accounting');
 }
 

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/src/device/services';
 import { useAppLock } from '@/src/features/settings/hooks/useAppLock';
-import { useSystemSetting } from '@/src/features/settings/hooks/useSystemSetting';
 import { showToast } from '@/src/shared/feedback/toast';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
+import { useSystemSetting } from '@/src/shared/hooks/useSystemSetting';
 
 export function AppLockRow(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { HttpError } from '@/test/fake-server';
-import { createMembership, createPage, RIDGELINE_FIRM } from '@/test/fixtures';
+import { HARBOUR_FIRM, RIDGELINE_FIRM } from '@/test/fixtures';
 import { advanceTime, enterText, pressControl, TestApp } from '@/test/test-app';
 
 const CONFIRMATION_LABEL = 'Type DELETE to confirm';
@@ -13,9 +13,7 @@ let app: TestApp;
 beforeEach(async () => {
   app = new TestApp();
   app.server.setHandler('delete', '/me', () => undefined);
-  app.server.setHandler('get', '/memberships', () =>
-    createPage([createMembership(), createMembership(RIDGELINE_FIRM)]),
-  );
+  app.server.setFirms([HARBOUR_FIRM, RIDGELINE_FIRM]);
   await app.launchSignedIn('/settings');
   await pressControl('Delete account');
 });
@@ -83,7 +81,7 @@ describe('when the response is lost', () => {
 
   beforeEach(() => app.server.setHandler('delete', '/me', () => Promise.reject(NETWORK_ERROR)));
 
-  it('learns of the deletion at once', async () => {
+  it('detects the deletion at once', async () => {
     app.server.setError('get', '/me', ACCOUNT_DELETED_ERROR);
 
     await confirmDeletion();
@@ -91,7 +89,7 @@ describe('when the response is lost', () => {
     expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
   });
 
-  it('learns of a late commit within 5 seconds', async () => {
+  it('detects a late commit within 5 seconds', async () => {
     await confirmDeletion();
     app.server.setError('get', '/me', ACCOUNT_DELETED_ERROR);
 

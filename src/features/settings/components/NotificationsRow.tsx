@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/src/device/services';
 import { useProfileState } from '@/src/features/profile/hooks/useProfile';
-import { useSystemSetting } from '@/src/features/settings/hooks/useSystemSetting';
 import { Banner } from '@/src/shared/feedback/Banner';
 import { showToast } from '@/src/shared/feedback/toast';
 import { SwitchRow } from '@/src/shared/forms/SwitchRow';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
+import { useSystemSetting } from '@/src/shared/hooks/useSystemSetting';
 import { getErrorMessage } from '@/src/shared/lib/error-message';
 import { Icon } from '@/src/shared/ui/Icon';
 import { ListRow } from '@/src/shared/ui/ListRow';

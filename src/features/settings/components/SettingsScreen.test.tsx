@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { darkColors } from '@/src/theme/colors';
-import { createPage } from '@/test/fixtures';
+import { takePhoto } from '@/test/capture-steps';
 import { setProfileRoutes } from '@/test/profile-routes';
 import { pressControl, TestApp } from '@/test/test-app';
 
@@ -14,7 +14,7 @@ beforeEach(() => {
 });
 
 it('opens without a workspace', async () => {
-  app.server.setHandler('get', '/memberships', () => createPage([]));
+  app.server.setFirms([]);
   await app.launchSignedIn();
 
   await pressControl('Settings');
@@ -52,16 +52,24 @@ describe('language', () => {
   });
 });
 
-it('restores the dark appearance for the app and for native views', async () => {
-  await app.launchSignedIn('/settings');
-  await pressControl(/Appearance/);
-  await pressControl('Dark', 'radio');
-  app.services.systemUi.colorScheme = 'system';
+describe('the dark appearance after a restart', () => {
+  beforeEach(async () => {
+    await app.launchSignedIn('/settings');
+    await pressControl(/Appearance/);
+    await pressControl('Dark', 'radio');
+    app.services.systemUi.colorScheme = 'system';
+    await app.restart('/settings');
+  });
 
-  await app.restart('/settings');
+  it("applies to the app's screens", () => {
+    expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+      color: darkColors.text,
+    });
+  });
 
-  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: darkColors.text });
-  expect(app.services.systemUi.colorScheme).toBe('dark');
+  it('applies to native views', () => {
+    expect(app.services.systemUi.colorScheme).toBe('dark');
+  });
 });
 
 describe('notification switch', () => {
@@ -82,14 +90,20 @@ describe('notification switch', () => {
     expect(app.services.notifier.promptCount).toBe(1);
   });
 
-  it('returns to its saved position when the server is unreachable', async () => {
-    await app.launchSignedIn('/settings');
-    await app.setOnline(false);
+  describe('when the server is unreachable', () => {
+    beforeEach(async () => {
+      await app.launchSignedIn('/settings');
+      await app.setOnline(false);
+      await pressControl(/Notifications/, 'switch');
+    });
 
-    await pressControl(/Notifications/, 'switch');
+    it('returns to its saved position', () => {
+      expect(screen.getByRole('switch', { name: /Notifications/ })).toBeChecked();
+    });
 
-    expect(screen.getByRole('switch', { name: /Notifications/ })).toBeChecked();
-    expect(screen.getByText(/Can't connect/)).toBeOnTheScreen();
+    it('shows an error', () => {
+      expect(screen.getByText(/Can't connect/)).toBeOnTheScreen();
+    });
   });
 
   it('links to the system settings while the permission is denied', async () => {
@@ -123,19 +137,12 @@ it('signs out without a network', async () => {
 });
 
 describe('with one queued document and one draft', () => {
-  async function takePhoto() {
-    const { filePicker, imageEditor } = app.services;
-    filePicker.enqueueResult([{ uri: imageEditor.addJpeg(), name: null }]);
-    await pressControl('Capture');
-    await pressControl(/^Camera/);
-  }
-
   beforeEach(async () => {
     await app.launchSignedIn();
     await app.setOnline(false);
-    await takePhoto();
+    await takePhoto(app);
     await pressControl('Send to Harbour Accounting');
-    await takePhoto();
+    await takePhoto(app);
     await pressControl('Close');
     await pressControl('Keep for later');
     await pressControl('Settings');

@@ -1,7 +1,7 @@
 import { useDraftCount } from '@/src/features/capture/hooks/useDraftCount';
-import { useUnsentDocumentCount } from '@/src/features/uploads/hooks/useUploads';
+import { useUploadJobCount } from '@/src/features/uploads/hooks/useUploads';
 
 /** Counts the documents that exist only on this phone: drafts, and queued or failed uploads. */
 export function useUnsentCount(): number {
-  return useDraftCount() + useUnsentDocumentCount();
+  return useDraftCount() + useUploadJobCount();
 }

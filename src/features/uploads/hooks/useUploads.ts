@@ -20,7 +20,7 @@ export function useJobsWithoutWorkspace(): UploadJob[] {
   return useUploadJobs().filter(({ firm }) => !workspaces.some(({ id }) => id === firm.id));
 }
 
-export function useUnsentDocumentCount(): number {
+export function useUploadJobCount(): number {
   return useStore(useUploadQueue().store, (state) => state.jobs.length);
 }
 

@@ -22,7 +22,7 @@ export interface JobStorageDependencies {
 }
 
 /** A record is written after its files and removed before them, so it never lacks a file. */
-export interface JobStorage {
+interface JobStorage {
   /** Also deletes the files that an interrupted addJob or removeJob left without a record. */
   loadJobs: () => Promise<StoredJob[]>;
   /** Resolves to the existing job when one has the same document id. */

@@ -1,12 +1,13 @@
 import { z } from 'zod/v3';
 
 import type { Schemas } from '@/src/api/types';
+import { DOCUMENT_CATEGORIES } from '@/src/shared/lib/document-categories';
 
 const optionalText = z.string().nullish();
 
 const documentSchema = z.object({
   id: z.string(),
-  category: z.enum(['receipt', 'invoice', 'statement', 'other']),
+  category: z.enum(DOCUMENT_CATEGORIES),
   mimeType: z.enum(['application/pdf', 'image/jpeg', 'image/png', 'image/heic']),
   pageCount: z.number().int(),
   requestId: optionalText,
@@ -35,6 +36,7 @@ const errorCodeSchema = z.enum([
 ]);
 
 export const storedJobSchema = z.object({
+  /** Informational. The storage key's prefix isolates each user's jobs. */
   userId: z.string(),
   firm: z.object({ id: z.string(), name: z.string() }),
   /** Its id is also the job's id, and makes every call to the server idempotent. */
@@ -45,6 +47,7 @@ export const storedJobSchema = z.object({
   /** Orders the queue. `queuedAt` cannot, because the phone's clock can move backwards. */
   sequence: z.number().int(),
   queuedAt: z.string(),
+  /** Restarts from zero at each launch. */
   attemptCount: z.number().int(),
   lastError: z.nullable(errorCodeSchema),
 });

@@ -158,19 +158,25 @@ describe('unreliable responses', () => {
 });
 
 describe('rejection', () => {
-  it.each([
+  describe.each([
     [{ status: 413 }, 'file_too_large'],
     [{ status: 415 }, 'unsupported_file_type'],
     [{ status: 409 }, 'rejected'],
     [{ status: 422 }, 'rejected'],
     [{ status: 403, code: 'membership_required' }, 'membership_removed'],
-  ] as const)('fails at once and keeps the files on %j', async (fault, lastError) => {
-    harness.network.faults = ['none', fault];
+  ] as const)('with %j', (fault, lastError) => {
+    beforeEach(async () => {
+      harness.network.faults = ['none', fault];
+      await harness.sendDocument('a');
+    });
 
-    await harness.sendDocument('a');
+    it('fails at once', () => {
+      expect(harness.jobs).toMatchObject([{ state: 'failed', lastError }]);
+    });
 
-    expect(harness.jobs).toMatchObject([{ state: 'failed', lastError }]);
-    expect(harness.files.listAllPaths()).toHaveLength(1);
+    it('keeps the files', () => {
+      expect(harness.files.listAllPaths()).toHaveLength(1);
+    });
   });
 
   it('uploads the jobs that follow a rejected one', async () => {

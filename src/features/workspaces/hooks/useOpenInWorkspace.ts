@@ -5,7 +5,7 @@ import { useSession } from '@/src/features/auth/hooks/useSession';
 
 import { useOptionalCurrentWorkspace, useWorkspaceStores } from './useWorkspaces';
 
-export interface WorkspaceDestination {
+interface WorkspaceDestination {
   firmId: string;
   tab: '/requests' | '/documents' | '/messages';
   /** Opens on top of the tab. */

@@ -1,7 +1,7 @@
 import { usePathname } from 'expo-router';
 
 import { useRequests } from '@/src/features/requests/hooks/useRequests';
-import { useUnsentDocumentCount } from '@/src/features/uploads/hooks/useUploads';
+import { useUploadJobCount } from '@/src/features/uploads/hooks/useUploads';
 import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
 import { useToday } from '@/src/shared/hooks/useToday';
 
@@ -9,11 +9,11 @@ import { useToday } from '@/src/shared/hooks/useToday';
  * True while the client views a request that is due later, sends a document while there is such a
  * request, or has a document waiting for a network.
  */
-export function useIsReminderUseful(firmId: string): boolean {
+export function useShouldRequestPermission(firmId: string): boolean {
   const pathname = usePathname();
   const today = useToday();
   const isOffline = useIsOffline();
-  const hasUnsentDocuments = useUnsentDocumentCount() > 0;
+  const hasUnsentDocuments = useUploadJobCount() > 0;
   const upcomingRequests = useRequests(firmId).items.filter(
     ({ status, dueDate }) => status === 'open' && dueDate !== null && dueDate > today,
   );

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { useFileUri } from '@/src/shared/hooks/useFileUri';
 
-interface PageImageProps {
+interface DraftPageImageProps {
   path: string;
   contentFit: 'cover' | 'contain';
 }
 
 /** Fills its parent with a draft's image. The parent carries the accessible name. */
-export function PageImage({ path, contentFit }: PageImageProps): ReactNode {
+export function DraftPageImage({ path, contentFit }: DraftPageImageProps): ReactNode {
   const uri = useFileUri(path);
 
   if (!uri) return null;
