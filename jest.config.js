@@ -22,8 +22,6 @@ const commonOptions = {
 module.exports = {
   // The first screen test in a file also transforms and loads every route.
   testTimeout: 120_000,
-  // Jest's default leaves one of two cores idle.
-  maxWorkers: 2,
   projects: [
     {
       ...commonOptions,
