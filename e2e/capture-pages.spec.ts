@@ -4,7 +4,7 @@ import { expectAccessibleScreen } from './support/accessibility';
 import { downloadFirmFile } from './support/accountant';
 import { captureFiles, chooseFiles, sendDocument } from './support/capture';
 import { addExifOrientation, drawImage, inspectImage } from './support/capture-files';
-import { signInAsNewClient } from './support/sign-in';
+import { launchAsNewClient } from './support/sign-in';
 import { test } from './support/test';
 
 type RedRect = [x: number, y: number, width: number, height: number];
@@ -89,7 +89,7 @@ test('an added page can be moved to the front', async ({ page, client }) => {
 });
 
 test('the page sheet and the crop screen are accessible', async ({ page }) => {
-  await signInAsNewClient(page);
+  await launchAsNewClient(page);
   await captureFiles(page, 'Camera', [await drawImage(page, 'a.jpg', { width: 300, height: 400 })]);
 
   await page.getByRole('button', { name: 'Page 1 of 1' }).click();

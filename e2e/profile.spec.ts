@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { expectAccessibleScreen } from './support/accessibility';
 import { harbourApi } from './support/accountant';
-import { signInAsNewClient } from './support/sign-in';
+import { launchAsNewClient } from './support/sign-in';
 import { test } from './support/test';
 
 async function openProfile(page: Page) {
@@ -62,7 +62,7 @@ test('the firm receives saved details in normalised form', async ({ page, client
 });
 
 test('the form explains why it asks for the tax file number', async ({ page }) => {
-  await signInAsNewClient(page);
+  await launchAsNewClient(page);
   await openProfile(page);
 
   await page.getByRole('button', { name: 'Why we ask' }).click();
@@ -72,7 +72,7 @@ test('the form explains why it asks for the tax file number', async ({ page }) =
 });
 
 test('leaving with unsaved edits asks first', async ({ page }) => {
-  await signInAsNewClient(page);
+  await launchAsNewClient(page);
   await openProfile(page);
   await fillFields(page, { Phone: '0491 570 156' });
 

@@ -3,11 +3,11 @@ import { expect } from '@playwright/test';
 import { version } from '@/package.json';
 
 import { expectAccessibleScreen } from './support/accessibility';
-import { signInAsNewClient } from './support/sign-in';
+import { launchAsNewClient } from './support/sign-in';
 import { test } from './support/test';
 
 test.beforeEach(async ({ page }) => {
-  await signInAsNewClient(page);
+  await launchAsNewClient(page);
   await page.getByRole('button', { name: 'Settings' }).click();
 });
 

@@ -44,7 +44,7 @@ async function createHarbourClient() {
 }
 
 /** Launches the app with the stored session of a new client of Harbour Accounting. */
-export async function signInAsNewClient(page: Page) {
+export async function launchAsNewClient(page: Page) {
   const client = await createHarbourClient();
   const { userId, email, token } = client;
   const localStorage = [

@@ -1,14 +1,14 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { PREVIEW_URL } from './environment';
-import { signInAsNewClient } from './sign-in';
+import { launchAsNewClient } from './sign-in';
 
 // Chromium itself logs these for the error responses and outages that tests cause.
 const NETWORK_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to)/;
 
 interface Fixtures {
   /** A new client of Harbour Accounting, signed in on `page`. */
-  client: Awaited<ReturnType<typeof signInAsNewClient>>;
+  client: Awaited<ReturnType<typeof launchAsNewClient>>;
   /** Fails any test in which the app throws, or logs an error or warning. */
   consoleCheck: undefined;
 }
@@ -21,7 +21,7 @@ export const test = baseTest.extend<Fixtures>({
     }, PREVIEW_URL);
     await provideValue(context);
   },
-  client: async ({ page }, provideValue) => provideValue(await signInAsNewClient(page)),
+  client: async ({ page }, provideValue) => provideValue(await launchAsNewClient(page)),
   consoleCheck: [
     async ({ page }, provideValue) => {
       const messages: string[] = [];

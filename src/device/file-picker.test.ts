@@ -11,7 +11,6 @@ jest.mock('expo-document-picker');
 jest.mock('expo-image-picker');
 
 const imagePicker = jest.mocked(ImagePicker);
-const MAX_COUNT = 50;
 const CANCELLATION = { canceled: true, assets: null } as const;
 const PHOTO_URI = 'file:///cache/1.heic';
 const PHOTO_RESULT: ImagePicker.ImagePickerResult = {
@@ -65,9 +64,7 @@ it('picks library photos while the camera is denied', async () => {
   setCameraPermission(false);
   imagePicker.launchImageLibraryAsync.mockResolvedValue(PHOTO_RESULT);
 
-  expect(await nativeFilePicker.pickPhotos(MAX_COUNT)).toEqual([
-    { uri: PHOTO_URI, name: 'IMG_1.heic' },
-  ]);
+  expect(await nativeFilePicker.pickPhotos()).toEqual([{ uri: PHOTO_URI, name: 'IMG_1.heic' }]);
 });
 
 it('returns picked files with their original names', async () => {
@@ -82,14 +79,14 @@ it('returns picked files with their original names', async () => {
 it.each(['pickPhotos', 'pickFiles'] as const)(
   '%s returns no files when cancelled',
   async (method) => {
-    expect(await nativeFilePicker[method](MAX_COUNT)).toEqual([]);
+    expect(await nativeFilePicker[method]()).toEqual([]);
   },
 );
 
 it.each(['takePhoto', 'pickPhotos', 'pickFiles'] as const)(
   '%s counts as a system screen',
   async (method) => {
-    const picking = nativeFilePicker[method](MAX_COUNT);
+    const picking = nativeFilePicker[method]();
     const isOpenWhilePicking = isSystemScreenOpen();
     await picking;
 
@@ -98,8 +95,10 @@ it.each(['takePhoto', 'pickPhotos', 'pickFiles'] as const)(
 );
 
 describe('pending photos', () => {
-  function writeCameraFile(content: string) {
-    const file = new File(Paths.cache, 'ImagePicker/photo.jpg');
+  beforeEach(() => Paths.cache.list().forEach((entry) => entry.delete()));
+
+  function writeCameraFile(content: string, fileName = 'photo.jpg') {
+    const file = new File(Paths.cache, 'ImagePicker', fileName);
     file.create({ intermediates: true, overwrite: true });
     file.write(content);
     return file;
@@ -117,12 +116,13 @@ describe('pending photos', () => {
     expect(nativeFilePicker.getPendingPhotos()).toEqual([]);
   });
 
-  it('deletes the files', () => {
-    const file = writeCameraFile('receipt');
+  it('deletes only the given photos', () => {
+    const storedPhoto = writeCameraFile('first', 'first.jpg');
+    const otherPhoto = writeCameraFile('second', 'second.jpg');
 
-    nativeFilePicker.deletePendingPhotos();
+    nativeFilePicker.deletePendingPhotos([{ uri: storedPhoto.uri, name: null }]);
 
-    expect(file.exists).toBe(false);
+    expect(nativeFilePicker.getPendingPhotos()).toMatchObject([{ uri: otherPhoto.uri }]);
   });
 });
 

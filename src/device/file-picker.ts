@@ -16,11 +16,12 @@ export type CameraResult = { status: 'denied' } | { status: 'granted'; files: Pi
 /** Each picker resolves with no files when the user cancels. */
 export interface FilePicker {
   takePhoto: () => Promise<CameraResult>;
-  pickPhotos: (maxCount: number) => Promise<PickedFile[]>;
+  pickPhotos: () => Promise<PickedFile[]>;
   pickFiles: () => Promise<PickedFile[]>;
-  /** Returns the photos picked since `deletePendingPhotos`, also by an earlier process. */
+  /** Returns the picked photos that have not been deleted, also those of an earlier process. */
   getPendingPhotos: () => PickedFile[];
-  deletePendingPhotos: () => void;
+  /** Deletes those of `files` that are pending photos. */
+  deletePendingPhotos: (files: PickedFile[]) => void;
   /**
    * Reloads the app if a picker has not returned. When Android destroys the activity behind a
    * picker, that call never settles, and the native module ignores every later one.
@@ -78,13 +79,12 @@ async function launchCamera(): Promise<CameraResult> {
 export const nativeFilePicker: FilePicker = {
   takePhoto: () => trackPicker(launchCamera),
 
-  async pickPhotos(maxCount) {
+  async pickPhotos() {
     const { assets } = await trackPicker(() =>
       ImagePicker.launchImageLibraryAsync({
         ...PHOTO_OPTIONS,
         allowsMultipleSelection: true,
         orderedSelection: true,
-        selectionLimit: maxCount,
       }),
     );
     return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? null }));
@@ -104,7 +104,10 @@ export const nativeFilePicker: FilePicker = {
       .sort((first, second) => (first.lastModified ?? 0) - (second.lastModified ?? 0))
       .map(({ uri }) => ({ uri, name: null })),
 
-  deletePendingPhotos: () => listPhotoFiles().forEach((file) => file.delete()),
+  deletePendingPhotos: (files) =>
+    listPhotoFiles()
+      .filter((photo) => files.some(({ uri }) => new File(uri).name === photo.name))
+      .forEach((photo) => photo.delete()),
 
   async reloadAppIfBlocked() {
     if (isPickerOpen) await reloadAppAsync('A picker outlived its activity');

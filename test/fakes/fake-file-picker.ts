@@ -1,11 +1,15 @@
 import type { CameraResult, FilePicker, PickedFile } from '@/src/device/file-picker';
 
+import type { InMemoryFileStorage } from './in-memory-file-storage';
+
 export class FakeFilePicker implements FilePicker {
   isCameraDenied = false;
   pendingPhotos: PickedFile[] = [];
   readonly openedSources: ('camera' | 'library' | 'files')[] = [];
 
   private readonly queuedResults: PickedFile[][] = [];
+
+  constructor(private readonly fileStorage: InMemoryFileStorage) {}
 
   /** Queues the result of the next picker of any source. With none queued, the user cancels. */
   enqueueResult(files: PickedFile[]): void {
@@ -29,8 +33,10 @@ export class FakeFilePicker implements FilePicker {
 
   getPendingPhotos = (): PickedFile[] => this.pendingPhotos;
 
-  deletePendingPhotos = (): void => {
-    this.pendingPhotos = [];
+  deletePendingPhotos = (files: PickedFile[]): void => {
+    const photos = this.pendingPhotos.filter((photo) => files.some(({ uri }) => uri === photo.uri));
+    photos.forEach(({ uri }) => this.fileStorage.deleteTemporaryFile(uri));
+    this.pendingPhotos = this.pendingPhotos.filter((photo) => !photos.includes(photo));
   };
 
   reloadAppIfBlocked = (): Promise<void> => Promise.resolve();

@@ -19,7 +19,7 @@ export function createFakeServices() {
     apiUrl: 'https://api.paperbark.test',
     DatePicker: FakeDatePicker,
     deviceAuthenticator: new FakeDeviceAuthenticator(),
-    filePicker: new FakeFilePicker(),
+    filePicker: new FakeFilePicker(fileStorage),
     fileSharing: new FakeFileSharing(),
     fileStorage,
     imageEditor: new FakeImageEditor(fileStorage),

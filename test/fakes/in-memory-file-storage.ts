@@ -23,6 +23,10 @@ export class InMemoryFileStorage implements FileStorage {
     return uri;
   }
 
+  deleteTemporaryFile(uri: string): void {
+    this.contentByUri.delete(uri);
+  }
+
   readFile(uri: string): Uint8Array {
     const content = this.contentByUri.get(uri);
     if (!content) {

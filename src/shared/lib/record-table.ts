@@ -9,14 +9,25 @@ interface RecordFormat<Value> {
   schema: z.ZodType<Value>;
 }
 
+/** The record is corrupt. A record of another format version is not, and gets a plain Error. */
 export class InvalidRecordError extends Error {}
 
 interface RecordTable<Value> {
-  /** Rejects with InvalidRecordError, and keeps the record, when it does not match the format. */
+  /** Rejects, and leaves the record in storage, when it does not match the format. */
   readRecord: (id: string) => Promise<Value | null>;
   writeRecord: (id: string, value: Value) => Promise<void>;
   removeRecord: (id: string) => Promise<void>;
   listIds: () => Promise<readonly string[]>;
+}
+
+const envelopeSchema = z.object({ formatVersion: z.number(), value: z.unknown() });
+
+function parseRecord<Value>(id: string, parse: () => Value): Value {
+  try {
+    return parse();
+  } catch (cause) {
+    throw new InvalidRecordError(`Record ${id} cannot be parsed`, { cause });
+  }
 }
 
 /** Stores each record under its own key, as JSON with the format version that wrote it. */
@@ -25,18 +36,18 @@ export function createRecordTable<Value>(
   { tableName, formatVersion, schema }: RecordFormat<Value>,
 ): RecordTable<Value> {
   const table = createPrefixedStorage(storage, `${tableName}/`);
-  const envelopeSchema = z.object({ formatVersion: z.literal(formatVersion), value: z.unknown() });
 
   return {
     readRecord: async (id) => {
       const json = await table.getItem(id);
       if (json === null) return null;
-      try {
-        return schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
-      } catch (cause) {
-        const message = `Record ${tableName}/${id} does not match formatVersion ${formatVersion}`;
-        throw new InvalidRecordError(message, { cause });
+      const envelope = parseRecord(id, () => envelopeSchema.parse(JSON.parse(json)));
+      if (envelope.formatVersion !== formatVersion) {
+        throw new Error(
+          `Record ${id} has formatVersion ${envelope.formatVersion}, not ${formatVersion}`,
+        );
       }
+      return parseRecord(id, () => schema.parse(envelope.value));
     },
     writeRecord: (id, value) => table.setItem(id, JSON.stringify({ formatVersion, value })),
     removeRecord: table.removeItem,

@@ -3,13 +3,13 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { useTheme } from '@/src/theme/ThemeProvider';
 
-const SIZE = 56;
+const LOGO_SIZE = 56;
 
 export function Logo(): ReactNode {
   const { colors } = useTheme();
 
   return (
-    <Svg aria-hidden width={SIZE} height={SIZE} viewBox="0 0 64 64">
+    <Svg aria-hidden width={LOGO_SIZE} height={LOGO_SIZE} viewBox="0 0 64 64">
       <Rect width={64} height={64} rx={17} fill={colors.surfaceBrand} />
       <Path
         d="M17 12h30v40l-5-4-5 4-5-4-5 4-5-4-5 4z"

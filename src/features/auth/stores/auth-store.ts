@@ -78,7 +78,7 @@ export function createAuthStore(
         // A share or photo that launched the app into an expired session waits for the sign-in.
         if (reason === 'expired') return;
         fileSharing.clearIncomingFiles();
-        filePicker.deletePendingPhotos();
+        filePicker.deletePendingPhotos(filePicker.getPendingPhotos());
       });
     }
 

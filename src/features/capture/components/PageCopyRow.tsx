@@ -26,8 +26,8 @@ export function PageCopyRow({ draft, page }: { draft: Draft; page: DraftPage }):
   const document = toDocumentCreate(draft, hasTextConsent);
   const { pageCount } = document;
   const pageIndex = draft.pages.indexOf(page);
-  const action = t('capture.removedFirm.saveCopy');
-  const position = t('capture.pages.title', { pageNumber: pageIndex + 1, pageCount });
+  const actionLabel = t('capture.removedFirm.saveCopy');
+  const pageLabel = t('capture.pages.title', { pageNumber: pageIndex + 1, pageCount });
 
   const sharing = useAsyncAction(
     async () => {
@@ -40,7 +40,7 @@ export function PageCopyRow({ draft, page }: { draft: Draft; page: DraftPage }):
   return (
     <ListRow
       title={getDocumentTitle(document, t)}
-      description={pageCount > 1 ? `${position} · ${action}` : action}
+      description={pageCount > 1 ? `${pageLabel} · ${actionLabel}` : actionLabel}
       leading={<DraftThumbnail page={page} />}
       trailing={<Icon name="tray-arrow-down" color="primary" />}
       onPress={() => sharing.run()}

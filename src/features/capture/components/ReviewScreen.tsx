@@ -48,13 +48,14 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
   const currentBatch = selectBatch(drafts, firm.id);
   const isEmpty = currentBatch.length === 0 && incomingDraftIds.length === 0;
   const isBeingQueued = currentBatch.some(({ isSubmitted }) => isSubmitted);
+  const isSending = sending.isPending || isBeingQueued;
   useNavigateBackWhen(isEmpty);
 
   // The screen keeps its content while the drafts move to the upload queue and while it closes.
   const batch = selectBatch(useFrozenValue(drafts, isEmpty || isBeingQueued), firm.id);
   const items = useReviewItems(batch);
   const documentCount = new Set([...batch.map(({ id }) => id), ...incomingDraftIds]).size;
-  const canAddMore = documentCount < MAX_BATCH_SIZE && !sending.isPending;
+  const canAddMore = documentCount < MAX_BATCH_SIZE && !isSending;
   const batchProps = { firm, items, documentCount };
 
   function addDocuments(): void {
@@ -66,7 +67,7 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
       {documentCount > 1 ? (
         <Screen
           isScrollable={false}
-          isDisabled={sending.isPending}
+          isDisabled={isSending}
           header={
             <ScreenHeader
               leadingButton="close"
@@ -74,21 +75,19 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
               action={canAddMore && <AddMoreButton onPress={addDocuments} />}
             />
           }
-          footer={
-            <BatchFooter {...batchProps} isSending={sending.isPending} onSend={sending.run} />
-          }
+          footer={<BatchFooter {...batchProps} isSending={isSending} onSend={sending.run} />}
         >
           <BatchList {...batchProps} />
         </Screen>
       ) : (
         <Screen
-          isDisabled={sending.isPending}
+          isDisabled={isSending}
           header={<ScreenHeader leadingButton="close" title={t('capture.review.title')} />}
           footer={
             <Button
               icon="send"
               label={t('capture.send.toFirm', { firmName: firm.name })}
-              isLoading={sending.isPending}
+              isLoading={isSending}
               onPress={sending.run}
             />
           }
@@ -97,7 +96,7 @@ function FirmReview({ firm }: { firm: DraftFirm }): ReactNode {
         </Screen>
       )}
       <ExitGuard
-        isEnabled={!isEmpty && !sending.isPending}
+        isEnabled={!isEmpty && !isSending}
         firmId={firm.id}
         documentCount={documentCount}
       />

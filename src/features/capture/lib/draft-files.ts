@@ -4,17 +4,22 @@ import { createId } from '@/src/shared/lib/id';
 import { listFilePaths, type DraftPage } from './draft';
 import type { FileExtension } from './file-inspection';
 
+export const RENDERED_EXTENSION = 'page.jpg';
+
 /** The files of one user's drafts. A failed deletion is repeated by `deleteOrphans`. */
 export interface DraftFiles {
   /** Copies a temporary file under a generated name, and resolves to its path. */
-  storeFile: (sourceUri: string, extension: FileExtension) => Promise<string>;
+  storeFile: (
+    sourceUri: string,
+    extension: FileExtension | typeof RENDERED_EXTENSION,
+  ) => Promise<string>;
   /** Rejects when the file does not exist. */
   resolveUri: (path: string) => Promise<string>;
   /** Resolves to the URI of a temporary copy of the page's file, for another app. */
   createNamedCopy: (page: DraftPage, fileName: string) => Promise<string>;
   /** Deletes the files of `removedPages` that `remainingPages` do not share. Never rejects. */
   deletePageFiles: (removedPages: DraftPage[], remainingPages: DraftPage[]) => Promise<void>;
-  /** Resolves to a new page for every file that is not part of `allPages`. */
+  /** Resolves to a new page for every picked file that is not part of `allPages`. */
   listOrphanPages: (allPages: DraftPage[]) => Promise<DraftPage[]>;
   /** Deletes every file that is not part of `allPages`. */
   deleteOrphans: (allPages: DraftPage[]) => Promise<void>;
@@ -58,7 +63,8 @@ export function createDraftFiles(fileStorage: FileStorage, userDirectoryPath: st
     listOrphanPages: async (allPages) => {
       const paths = selectUnusedPaths(await fileStorage.listFiles(directoryPath), allPages);
       const pages: DraftPage[] = [];
-      for (const path of paths) pages.push(await buildPage(path));
+      const sourcePaths = paths.filter((path) => !path.endsWith(RENDERED_EXTENSION));
+      for (const path of sourcePaths) pages.push(await buildPage(path));
       return pages;
     },
     deleteOrphans: async (allPages) =>

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { PickedFile } from '@/src/device/file-picker';
+import type { FilePicker, PickedFile } from '@/src/device/file-picker';
 import type { FileStorage } from '@/src/device/file-storage';
 import type { DraftStore } from '@/src/features/capture/stores/draft-store';
 import { DEFAULT_CURRENCY } from '@/src/features/documents/lib/document-labels';
@@ -25,6 +25,7 @@ export type Grouping = 'documents' | 'pages';
 interface Dependencies {
   draftStore: DraftStore;
   draftFiles: DraftFiles;
+  filePicker: FilePicker;
   fileStorage: FileStorage;
   pageRenderer: PageRenderer;
 }
@@ -40,7 +41,7 @@ export interface DraftImporter {
 }
 
 export function createDraftImporter(dependencies: Dependencies): DraftImporter {
-  const { draftStore, draftFiles, fileStorage, pageRenderer } = dependencies;
+  const { draftStore, draftFiles, filePicker, fileStorage, pageRenderer } = dependencies;
   const runExclusively = pLimit(1);
 
   async function storePage({ uri, name, extension }: InspectedFile): Promise<DraftPage> {
@@ -98,6 +99,8 @@ export function createDraftImporter(dependencies: Dependencies): DraftImporter {
     return runExclusively(async () => {
       try {
         await importFile(draftId, target, file);
+        // Otherwise a launch after an interrupted import would recover this photo again.
+        filePicker.deletePendingPhotos([file]);
       } catch (error) {
         draftStore.reportRefusal(file.name, error);
       }

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { DOCUMENT_CATEGORIES } from '@/src/shared/lib/document-categories';
+import { createId } from '@/src/shared/lib/id';
 
 export const MAX_PAGE_COUNT = 20;
 export const MAX_BATCH_SIZE = 50;
@@ -138,10 +139,10 @@ export function findPage<Page extends DraftPage>(
   return undefined;
 }
 
-/** The new firm has other requests, and each pending page gets new render attempts. */
+/** The new firm has other requests, and each pending page starts again as a new page. */
 export function assignFirm(draft: Draft, { id, name }: DraftFirm): Draft {
   const pages = draft.pages.map((page) =>
-    isPendingPage(page) ? { ...page, attemptCount: 0 } : page,
+    isPendingPage(page) ? { ...page, id: createId(), attemptCount: 0 } : page,
   );
   return { ...draft, firm: { id, name }, request: null, pages };
 }

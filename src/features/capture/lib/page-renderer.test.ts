@@ -137,8 +137,15 @@ describe('a camera photo that fails to render three times', () => {
     ]);
   });
 
-  it('is not rendered again at launch', () => {
-    expect(renderJpeg).toHaveBeenCalledTimes(3);
+  it('is not refused again at launch', () => {
+    expect(capture.state.refusals).toEqual([]);
+  });
+
+  it('stays on the phone when it fails again after a move to a firm', async () => {
+    capture.session.moveDrafts(capture.state.drafts, HARBOUR_FIRM);
+    await jest.runAllTimersAsync();
+
+    expect(capture.state.drafts).toMatchObject([{ firm: { id: 'unassigned' } }]);
   });
 
   it('is rendered again once it is moved to a firm', async () => {

@@ -17,7 +17,7 @@ import {
   type ImagePage,
   type PendingPage,
 } from './draft';
-import type { DraftFiles } from './draft-files';
+import { RENDERED_EXTENSION, type DraftFiles } from './draft-files';
 import { FileRefusedError } from './file-inspection';
 import { getPageEdits, splitIntoPageRects } from './page-layout';
 import { buildRecoveredDraft, UNASSIGNED_FIRM } from './recovered-draft';
@@ -67,7 +67,7 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
       getPageEdits(source.sourceSize, source.sourceRect, crop),
     );
     const sha256 = await fileStorage.computeSha256(uri);
-    return { path: await draftFiles.storeFile(uri, 'jpg'), sha256 };
+    return { path: await draftFiles.storeFile(uri, RENDERED_EXTENSION), sha256 };
   }
 
   function requirePageCapacity(draftId: string, replacementCount: number): void {
@@ -120,13 +120,17 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
     }
   }
 
-  async function refusePage(draftId: string, page: PendingPage, error: unknown): Promise<void> {
+  /** Resolves to false, and leaves the page in its draft, when its quarantine was not stored. */
+  async function refusePage(draftId: string, page: PendingPage, error: unknown): Promise<boolean> {
     draftStore.reportRefusal(page.fileName, error);
     // A camera photo has no file name, and no copy outside the app.
     if (page.fileName === null && !page.replacedPage) {
-      await draftStore.addDraft(buildRecoveredDraft({ ...page, attemptCount: MAX_ATTEMPT_COUNT }));
+      const draft = buildRecoveredDraft({ ...page, attemptCount: MAX_ATTEMPT_COUNT });
+      if (!draftStore.getDraft(draft.id)) await draftStore.addDraft(draft);
+      if (draftStore.getState().hasSaveFailed) return false;
     }
     await draftStore.replacePage(draftId, page.id, page.replacedPage ? [page.replacedPage] : []);
+    return true;
   }
 
   /** Resolves to whether rendering can continue with another page. */
@@ -149,11 +153,8 @@ export function createPageRenderer(dependencies: Dependencies): PageRenderer {
         await draftStore.replacePage(draftId, page.id, [{ ...page, attemptCount: 0 }]);
         return false;
       }
-      if (error instanceof FileRefusedError) {
-        await refusePage(draftId, page, error);
-      } else {
-        await waitForDelay(RETRY_DELAY_MS);
-      }
+      if (error instanceof FileRefusedError) return refusePage(draftId, page, error);
+      await waitForDelay(RETRY_DELAY_MS);
     }
     return true;
   }

@@ -1,6 +1,5 @@
 import { DEFAULT_CURRENCY } from '@/src/features/documents/lib/document-labels';
 import { toCalendarDate } from '@/src/shared/lib/calendar-date';
-import { createId } from '@/src/shared/lib/id';
 
 import type { Draft, DraftPage } from './draft';
 
@@ -10,7 +9,7 @@ export const UNASSIGNED_FIRM = { id: 'unassigned', name: '' };
 /** Builds a draft for a file whose record was lost, or a photo that could not be rendered. */
 export function buildRecoveredDraft(page: DraftPage): Draft {
   return {
-    id: createId(),
+    id: page.id,
     sequence: 0,
     captureDate: toCalendarDate(new Date()),
     firm: UNASSIGNED_FIRM,

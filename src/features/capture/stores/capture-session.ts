@@ -50,7 +50,13 @@ export function createCaptureSession(dependencies: Dependencies): CaptureSession
   const draftFiles = createDraftFiles(fileStorage, directoryPath);
   const draftStore = createDraftStore(storage, draftFiles);
   const pageRenderer = createPageRenderer({ draftStore, draftFiles, fileStorage, imageEditor });
-  const draftImporter = createDraftImporter({ draftStore, draftFiles, fileStorage, pageRenderer });
+  const draftImporter = createDraftImporter({
+    draftStore,
+    draftFiles,
+    filePicker,
+    fileStorage,
+    pageRenderer,
+  });
   const batchSender = createBatchSender({
     draftStore,
     draftFiles,

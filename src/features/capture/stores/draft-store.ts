@@ -88,8 +88,8 @@ export function createDraftStore(storage: KeyValueStorage, draftFiles: DraftFile
       const draft = getDraft(id);
       await (draft ? draftTable.writeRecord(id, draft) : draftTable.removeRecord(id));
       // Files go last, so that a stored draft never refers to a deleted file.
-      const remainingPages = getState().drafts.flatMap(({ pages }) => pages);
-      await draftFiles.deletePageFiles(previousPages, remainingPages);
+      const currentPages = getState().drafts.flatMap(({ pages }) => pages);
+      await draftFiles.deletePageFiles(previousPages, [...(draft?.pages ?? []), ...currentPages]);
     });
   }
 

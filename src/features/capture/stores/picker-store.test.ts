@@ -95,6 +95,35 @@ describe('when the process ends while the camera is open for page 4', () => {
   });
 });
 
+it('keeps only the photos that an import has not stored as pending', async () => {
+  const { filePicker, fileStorage } = capture.services;
+  const { copyFile } = fileStorage;
+  jest
+    .spyOn(fileStorage, 'copyFile')
+    .mockImplementationOnce(copyFile)
+    .mockImplementationOnce(createPendingPromise);
+  filePicker.enqueueResult(capture.createPhotos(2));
+
+  void capture.picker.captureFiles('library', HARBOUR_TARGET);
+  await flushPromises();
+  capture.session.groupingPrompt.getState().submitAnswer('documents');
+  await flushPromises();
+
+  expect(filePicker.getPendingPhotos()).toMatchObject([{ name: 'photo-2.jpg' }]);
+});
+
+it('adds a photo that a full disk refused at the next capture', async () => {
+  const { filePicker, fileStorage } = capture.services;
+  filePicker.enqueueResult([capture.createPhoto()]);
+  fileStorage.isDiskFull = true;
+  await capture.picker.captureFiles('camera', { ...HARBOUR_TARGET, request: REQUEST });
+  fileStorage.isDiskFull = false;
+
+  await capture.picker.captureFiles('camera', HARBOUR_TARGET);
+
+  expect(capture.state.drafts).toMatchObject([{ request: REQUEST }]);
+});
+
 it("does not recover another user's photo for this user's interrupted picker", async () => {
   const { filePicker } = capture.services;
   filePicker.pendingPhotos = [capture.createPhoto()];

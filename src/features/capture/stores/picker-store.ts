@@ -38,7 +38,7 @@ export interface PickerState {
   ) => Promise<void>;
   /** Asks how to group several images, opens the review, and resolves once the files are stored. */
   addFiles: (target: CaptureTarget, files: PickedFile[]) => Promise<void>;
-  /** Adds the photos of a picker that outlived the app's screens. Resolves to whether it had any. */
+  /** Adds the photos that this user picked and that were not stored. Resolves to false for none. */
   recoverPendingPhotos: () => Promise<boolean>;
 }
 
@@ -62,6 +62,11 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
   // All pickers share the target record and the pending photos, so one runs at a time.
   const runExclusively = pLimit(1);
 
+  async function removeUnusedTarget(): Promise<void> {
+    if (filePicker.getPendingPhotos().length > 0) return;
+    await targetTable.removeRecord(TARGET_RECORD_ID).catch(() => null);
+  }
+
   async function chooseGrouping(
     target: CaptureTarget,
     imageCount: number,
@@ -73,7 +78,21 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
   return createStore<PickerState>((set, get) => {
     async function addPickerResult(target: CaptureTarget, files: PickedFile[]): Promise<void> {
       await get().addFiles(target, files);
-      filePicker.deletePendingPhotos();
+      // A photo stays pending if a full disk or the end of the session kept it from being stored.
+      const { isActive, refusals } = draftStore.getState();
+      const isDiskFull = refusals.some(({ reason }) => reason === 'storage_full');
+      if (isActive && !isDiskFull) filePicker.deletePendingPhotos(filePicker.getPendingPhotos());
+    }
+
+    async function recoverPhotos(): Promise<boolean> {
+      const target = await targetTable.readRecord(TARGET_RECORD_ID).catch(() => null);
+      if (!target) return false;
+      const photos = filePicker.getPendingPhotos();
+      if (photos.length > 0 && target.draftId) openReview(target.firm.id);
+      await addPickerResult(target, photos);
+      await removeUnusedTarget();
+      await filePicker.reloadAppIfBlocked();
+      return photos.length > 0;
     }
 
     async function takePhotos(target: CaptureTarget, isContinuous: boolean): Promise<void> {
@@ -107,19 +126,18 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
 
       captureFiles: (source, target, { isContinuous } = { isContinuous: false }) =>
         runExclusively(async () => {
-          // Another user's pending photo must not be recovered for this target.
-          filePicker.deletePendingPhotos();
+          if (await recoverPhotos()) return;
+          // Any remaining photo is another user's, and must not be recovered for this target.
+          filePicker.deletePendingPhotos(filePicker.getPendingPhotos());
           // The record serves only a recovery, so a failed write does not withhold the picker.
           await targetTable.writeRecord(TARGET_RECORD_ID, target).catch(() => null);
           try {
             if (source === 'camera') return await takePhotos(target, isContinuous);
             const files =
-              source === 'library'
-                ? await filePicker.pickPhotos(MAX_BATCH_SIZE)
-                : await filePicker.pickFiles();
+              source === 'library' ? await filePicker.pickPhotos() : await filePicker.pickFiles();
             await addPickerResult(target, files);
           } finally {
-            await targetTable.removeRecord(TARGET_RECORD_ID).catch(() => null);
+            await removeUnusedTarget();
           }
         }),
 
@@ -136,17 +154,7 @@ export function createPickerStore(dependencies: Dependencies): StoreApi<PickerSt
         await importCompletion;
       },
 
-      recoverPendingPhotos: () =>
-        runExclusively(async () => {
-          const target = await targetTable.readRecord(TARGET_RECORD_ID);
-          if (!target) return false;
-          const photos = filePicker.getPendingPhotos();
-          if (photos.length > 0 && target.draftId) openReview(target.firm.id);
-          await addPickerResult(target, photos);
-          await targetTable.removeRecord(TARGET_RECORD_ID);
-          await filePicker.reloadAppIfBlocked();
-          return photos.length > 0;
-        }),
+      recoverPendingPhotos: () => runExclusively(recoverPhotos),
     };
   });
 }

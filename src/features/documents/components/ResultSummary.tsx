@@ -11,6 +11,7 @@ import { Card } from '@/src/shared/ui/Card';
 import { Text } from '@/src/shared/ui/Text';
 import { sizes, spacing } from '@/src/theme/tokens';
 
+const TOTAL_MAX_FONT_SCALE = 1.25;
 const MIN_FIGURES_WIDTH = 130;
 
 interface ResultSummaryProps {
@@ -60,7 +61,13 @@ function CurrencyTotal({ currency, total, gstAmount }: Schemas['CurrencyTotal'])
 
   return (
     <View accessible style={styles.total}>
-      <Text variant="title" isTabular>
+      <Text
+        variant="title"
+        isTabular
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={TOTAL_MAX_FONT_SCALE}
+      >
         {formatMoney(total, currency)}
       </Text>
       {Number(gstAmount) !== 0 && (

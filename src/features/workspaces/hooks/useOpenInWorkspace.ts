@@ -21,10 +21,14 @@ export function useOpenInWorkspace(): (destination: WorkspaceDestination) => voi
   const isStarting = usePathname() === '/' && isRestored;
   const isOnTab = useSegments().some((segment) => segment === '(tabs)');
   const [destination, setDestination] = useState<WorkspaceDestination | null>(null);
-  const openedDestination = useRef(destination);
+  const handledDestination = useRef(destination);
 
   useEffect(() => {
-    if (!destination || destination === openedDestination.current) return;
+    if (!destination || destination === handledDestination.current) return;
+    if (!workspaceList.getState().items.some(({ id }) => id === destination.firmId)) {
+      handledDestination.current = destination;
+      return;
+    }
     if (isStarting) return;
     // Each step waits for the one before, because a screen with unsaved work can refuse to close.
     if (!isOnTab) {
@@ -32,14 +36,11 @@ export function useOpenInWorkspace(): (destination: WorkspaceDestination) => voi
     } else if (destination.firmId !== currentFirmId) {
       selectWorkspace(destination.firmId);
     } else {
-      openedDestination.current = destination;
+      handledDestination.current = destination;
       router.navigate(destination.tab);
       if (destination.screen) router.push(destination.screen);
     }
-  }, [destination, isStarting, isOnTab, currentFirmId, selectWorkspace]);
+  }, [destination, isStarting, isOnTab, currentFirmId, selectWorkspace, workspaceList]);
 
-  return (newDestination) => {
-    if (!workspaceList.getState().items.some(({ id }) => id === newDestination.firmId)) return;
-    setDestination(newDestination);
-  };
+  return setDestination;
 }
