@@ -10,14 +10,8 @@
 }
 
 /* On a phone, a word that is wider than its row breaks. */
-#root [dir='auto'] {
+#root [dir='auto']:not([aria-hidden='true']) {
   min-width: 0;
-}
-
-/* A phone's fallback font for Chinese takes the weight of the requested font. */
-#root :is([style*='_700Bold'], [style*='_800ExtraBold']) {
-  font-weight: 700;
-  font-synthesis: none;
 }
 
 * {

@@ -8,8 +8,8 @@ function createFormatter(language: Language) {
 
 it.each<[Language, string]>([
   ['en-AU', '1 Jul 2026'],
-  ['zh-Hans', '2026年7月1日'],
-  ['vi', '1 thg 7, 2026'],
+  ['zh-Hans', '2026/7/1'],
+  ['vi', '01/07/2026'],
 ])('formats a date in %s as %s', (language, expectedText) => {
   expect(createFormatter(language).formatDate('2026-07-01')).toBe(expectedText);
 });
@@ -18,7 +18,9 @@ it.each([
   ['2027-01-09', 'Today'],
   ['2027-01-08', 'Yesterday'],
   ['2027-01-07', '7 Jan'],
-  ['2026-12-14', '14 Dec 2026'],
+  ['2026-12-14', '14 Dec'],
+  ['2026-09-30', '30 Sep 2026'],
+  ['2028-01-02', '2 Jan 2028'],
 ])('formats %s relative to today as %s', (date, expectedText) => {
   expect(createFormatter('en-AU').formatRelativeDate(date)).toBe(expectedText);
 });

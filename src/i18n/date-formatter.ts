@@ -10,12 +10,13 @@ import type { TFunction } from 'i18next';
 import type { Language } from './languages';
 
 const DATE_LOCALES = { 'en-AU': enAU, 'zh-Hans': zhCN, vi };
+const MAX_RECENT_AGE_DAYS = 90;
 
 /** Each method takes a calendar date or an instant in ISO 8601, and uses the phone's time zone. */
 export interface DateFormatter {
   /** "7 Jan 2027" */
   formatDate: (isoDate: string) => string;
-  /** "7 Jan", with the year when it is not the current one. */
+  /** "7 Jan", with the year unless the date is recent or in the current year. */
   formatShortDate: (isoDate: string) => string;
   /** "Today", "Yesterday" or the short date. */
   formatRelativeDate: (isoDate: string) => string;
@@ -36,16 +37,22 @@ export function createDateFormatter(
     });
   }
 
+  function getAgeInDays(isoDate: string): number {
+    return differenceInCalendarDays(parseISO(today), parseISO(isoDate));
+  }
+
   function formatShortDate(isoDate: string): string {
     const isCurrentYear = isSameYear(parseISO(isoDate), parseISO(today));
-    return formatWithPattern(isoDate, isCurrentYear ? 'day' : 'date');
+    const ageInDays = getAgeInDays(isoDate);
+    const isRecent = ageInDays >= 0 && ageInDays <= MAX_RECENT_AGE_DAYS;
+    return formatWithPattern(isoDate, isCurrentYear || isRecent ? 'day' : 'date');
   }
 
   return {
     formatDate: (isoDate) => formatWithPattern(isoDate, 'date'),
     formatShortDate,
     formatRelativeDate: (isoDate) => {
-      const ageInDays = differenceInCalendarDays(parseISO(today), parseISO(isoDate));
+      const ageInDays = getAgeInDays(isoDate);
       if (ageInDays === 0) return t('common.today');
       if (ageInDays === 1) return t('common.yesterday');
       return formatShortDate(isoDate);

@@ -1,1 +1,8 @@
-export { InvitationLinkScreen as default } from '@/src/features/workspaces/components/InvitationLinkScreen';
+import type { ReactNode } from 'react';
+
+import { SignOutButton } from '@/src/features/settings/components/SignOutButton';
+import { InvitationLinkScreen } from '@/src/features/workspaces/components/InvitationLinkScreen';
+
+export default function InvitationLinkRoute(): ReactNode {
+  return <InvitationLinkScreen signOutButton={<SignOutButton />} />;
+}

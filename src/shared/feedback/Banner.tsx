@@ -10,6 +10,8 @@ import { useTheme } from '@/src/theme/ThemeProvider';
 import { radii, sizes, spacing } from '@/src/theme/tokens';
 
 const MIN_MESSAGE_WIDTH = 160;
+// A banner precedes the screen's content, and can be pinned above it.
+const MAX_FONT_SCALE = 1.6;
 
 interface BannerProps {
   message: string;
@@ -30,7 +32,12 @@ export function Banner({ message, icon, tone, action, isStacked = false }: Banne
     <View style={[styles.banner, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View style={[styles.content, { flexBasis }]}>
         <Icon name={icon} size={20} color={tone} />
-        <Text variant="label" color={tone} style={styles.message}>
+        <Text
+          variant="label"
+          color={tone}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
       </View>
@@ -39,7 +46,13 @@ export function Banner({ message, icon, tone, action, isStacked = false }: Banne
           onPress={action.onPress}
           style={[styles.action, isStacked && styles.stackedAction]}
         >
-          <Text variant="label" color={tone} isBold style={styles.actionLabel}>
+          <Text
+            variant="label"
+            color={tone}
+            isBold
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsLargeText } from '@/src/shared/hooks/useIsLargeText';
 import type { IconName } from '@/src/shared/ui/Icon';
@@ -7,6 +7,9 @@ import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme/tokens';
 
 import { ReceiptIllustration } from './ReceiptIllustration';
+
+/** On a shorter screen, the illustration would push the next action out of view. */
+const MIN_HEIGHT_WITH_ILLUSTRATION = 640;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -19,12 +22,14 @@ interface EmptyStateProps extends PropsWithChildren {
 /** Centres itself in the available height. The children are the next action. */
 export function EmptyState({ icon, title, detail, message, children }: EmptyStateProps): ReactNode {
   const isLargeText = useIsLargeText();
+  const { height } = useWindowDimensions();
+  const hasIllustration = !isLargeText && height >= MIN_HEIGHT_WITH_ILLUSTRATION;
 
   return (
     <View style={styles.container}>
-      {!isLargeText && <ReceiptIllustration icon={icon} />}
+      {hasIllustration && <ReceiptIllustration icon={icon} />}
       <View style={styles.text}>
-        <Text role="heading" variant="title" align="center" style={!isLargeText && styles.title}>
+        <Text role="heading" variant="title" align="center" style={hasIllustration && styles.title}>
           {title}
         </Text>
         {detail}

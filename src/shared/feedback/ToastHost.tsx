@@ -16,6 +16,9 @@ interface ToastCardProps {
   tone: Tone;
 }
 
+// A toast opens below the header, so that it does not cover Back.
+const HEADER_HEIGHT = spacing.md + sizes.touchTarget + spacing.sm;
+
 const TOAST_CONFIG: ToastConfig = {
   success: (toast) => <ToastCard toast={toast} icon="check-circle" tone="success" />,
   error: (toast) => <ToastCard toast={toast} icon="alert-circle" tone="danger" />,
@@ -25,7 +28,7 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
 
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 function ToastCard({ toast, icon, tone }: ToastCardProps): ReactNode {

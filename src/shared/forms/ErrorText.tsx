@@ -13,7 +13,7 @@ export function ErrorText({ message }: { message: string | null | undefined }): 
   if (!message) return null;
   return (
     <View accessible role="alert" style={styles.row}>
-      <Icon name="alert-circle-outline" size={18} color="danger" />
+      <Icon name="alert-circle-outline" size={18} color="danger" isScaledWithText />
       <Text variant="label" color="danger" style={styles.message}>
         {message}
       </Text>

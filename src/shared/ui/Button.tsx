@@ -60,6 +60,7 @@ export function Button({
         variant="subheading"
         color={content}
         align="center"
+        numberOfLines={2}
         maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
         style={styles.label}
       >
@@ -76,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: 14,
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },

@@ -44,6 +44,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
+    paddingVertical: spacing.xs,
   },
   pill: {
     minHeight: sizes.chip,

@@ -9,6 +9,7 @@ import { hasErrorCode } from '@/src/api/api-error';
 import { useAuth } from '@/src/features/auth/hooks/useAuth';
 import { emailFormSchema } from '@/src/features/auth/lib/sign-in-input';
 import { useLanguage } from '@/src/i18n/i18n';
+import { ErrorText } from '@/src/shared/forms/ErrorText';
 import { TextField } from '@/src/shared/forms/TextField';
 import { useAsyncAction } from '@/src/shared/hooks/useAsyncAction';
 import { Screen } from '@/src/shared/layout/Screen';
@@ -44,12 +45,8 @@ export function SignInScreen(): ReactNode {
     router.navigate('/verify-code');
   });
 
-  function getEmailError(): string | null {
-    if (fieldState.invalid || hasErrorCode(submission.error, 'validation_failed')) {
-      return t('auth.invalidEmail');
-    }
-    return submission.error ? getErrorMessage(submission.error, t) : null;
-  }
+  const isEmailInvalid = fieldState.invalid || hasErrorCode(submission.error, 'validation_failed');
+  const requestError = isEmailInvalid ? null : submission.error;
 
   return (
     <Screen decoration={<CornerCircle />}>
@@ -70,7 +67,7 @@ export function SignInScreen(): ReactNode {
             submission.clearError();
           }}
           onSubmitEditing={() => submission.run()}
-          errorMessage={getEmailError()}
+          errorMessage={isEmailInvalid ? t('auth.invalidEmail') : null}
           trailingIcon="email-outline"
           inputMode="email"
           autoComplete="email"
@@ -78,6 +75,7 @@ export function SignInScreen(): ReactNode {
           autoCorrect={false}
           enterKeyHint="send"
         />
+        <ErrorText message={requestError ? getErrorMessage(requestError, t) : null} />
         <Button
           label={t('auth.sendCode')}
           isLoading={submission.isPending}

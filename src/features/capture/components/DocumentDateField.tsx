@@ -39,7 +39,12 @@ export function DocumentDateField({ date, onChange }: DocumentDateFieldProps): R
         onPress={openPicker}
         style={[styles.value, !date && styles.emptyValue]}
       >
-        <Text color={date ? 'text' : 'textMuted'} style={styles.text}>
+        <Text
+          color={date ? 'text' : 'textMuted'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.text}
+        >
           {text}
         </Text>
         {!date && <Icon name="calendar-blank-outline" size={20} color="textMuted" />}
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: 14,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.md,
   },
   emptyValue: { paddingRight: 14 },
   text: { ...inputTextStyle, flex: 1 },

@@ -54,6 +54,7 @@ export function DraftScreen(): ReactNode {
         title={t('capture.discard.title', { count: 1 })}
         message={t('capture.discard.message')}
         confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keep')}
         isDestructive
         onConfirm={() => void draftStore.removeDrafts([item.draft])}
         onClose={() => setIsConfirmingDiscard(false)}

@@ -16,7 +16,7 @@ export function RemovedFirmNotice(): ReactNode {
     <Banner
       tone="warning"
       icon="file-alert-outline"
-      message={t('capture.removedFirm.title', { count: draftCount })}
+      message={t('capture.removedFirm.notice', { count: draftCount })}
       action={{
         label: t('common.view'),
         onPress: () => draftStore.setState({ dismissedFirmIds: [] }),

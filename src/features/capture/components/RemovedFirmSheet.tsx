@@ -68,6 +68,7 @@ export function RemovedFirmSheet({ firm }: { firm: DraftFirm }): ReactNode {
         title={t('capture.discard.title', { count: batch.length })}
         message={t('capture.discard.message')}
         confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keep')}
         isDestructive
         onConfirm={() => void draftStore.removeDrafts(batch)}
         onClose={() => setIsConfirmingDiscard(false)}

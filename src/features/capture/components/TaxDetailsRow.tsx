@@ -32,8 +32,10 @@ export function TaxDetailsRow({ fields, currency, onChangeText }: TaxDetailsRowP
       t('capture.taxDetails.abn', { abn: formatBusinessNumber(businessNumber.value) }),
     note.value && t('capture.taxDetails.hasNote'),
   ];
-  // Non-breaking spaces keep each part on one line.
-  const summary = summaryParts.flatMap((part) => part?.replace(/ /g, '\u00a0') ?? []).join(' · ');
+  // Non-breaking spaces keep a number on one line.
+  const summary = summaryParts
+    .flatMap((part) => part?.replace(/(\d) /g, '$1\u00a0') ?? [])
+    .join(' · ');
 
   return (
     <>

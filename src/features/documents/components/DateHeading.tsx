@@ -9,14 +9,17 @@ import { spacing } from '@/src/theme/tokens';
 
 const TITLE_KEYS = {
   unsent: 'documents.unsentHeading',
-  today: 'common.today',
-  yesterday: 'common.yesterday',
+  today: 'documents.headings.today',
+  yesterday: 'documents.headings.yesterday',
 } as const;
 
 export function DateHeading({ item: { section, sentAt } }: { item: HeadingItem }): ReactNode {
   const { t } = useTranslation();
   const { formatMonth } = useDateFormatter();
-  const title = typeof section === 'number' ? formatMonth(sentAt) : t(TITLE_KEYS[section]);
+  const title =
+    typeof section === 'number'
+      ? t('documents.headings.month', { month: formatMonth(sentAt) })
+      : t(TITLE_KEYS[section]);
 
   return (
     <View style={styles.heading}>

@@ -46,9 +46,10 @@ export function DocumentDetailScreen({ requests }: DocumentDetailScreenProps): R
       }
       footer={<DocumentActions entry={entry} />}
     >
+      {job?.state === 'failed' && <UploadStatus job={job} />}
       <PagePreview entry={entry} />
       <DocumentHeading entry={entry} />
-      {job && <UploadStatus job={job} />}
+      {job && job.state !== 'failed' && <UploadStatus job={job} />}
       {job === null && document.isPasswordProtected && (
         <Banner
           tone="warning"

@@ -14,9 +14,8 @@ import { Touchable } from '@/src/shared/ui/Touchable';
 import type { ColorName } from '@/src/theme/colors';
 import { spacing } from '@/src/theme/tokens';
 
-// With less room for the text than this, the amount or badge beside it moves to its own line.
+// With less room for the title than this, the amount beside it moves to its own line.
 const MIN_TITLE_WIDTH = 100;
-const MIN_DESCRIPTION_WIDTH = 72;
 const AMOUNT_MAX_FONT_SCALE = 1.5;
 
 interface DocumentRowProps {
@@ -41,7 +40,6 @@ export function DocumentRow({
   const { formatShortDate } = useDateFormatter();
   const { fontScale } = useWindowDimensions();
   const titleStyle = [styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }];
-  const descriptionStyle = [styles.text, { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale }];
   const total = formatDocumentTotal(document);
   const date = document.docDate && formatShortDate(document.docDate);
   const categoryAndDate = [getCategoryLabel(document.category, t), date]
@@ -70,7 +68,7 @@ export function DocumentRow({
           )}
         </View>
         <View style={styles.line}>
-          <Text variant="caption" color={descriptionColor} style={descriptionStyle}>
+          <Text variant="caption" color={descriptionColor} style={styles.text}>
             {description ?? categoryAndDate}
           </Text>
           <View style={styles.trailing}>{badge}</View>

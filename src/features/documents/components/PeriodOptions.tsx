@@ -18,7 +18,7 @@ import { SectionHeading } from '@/src/shared/ui/SectionHeading';
 import { Text } from '@/src/shared/ui/Text';
 import { spacing } from '@/src/theme/tokens';
 
-const MIN_YEAR_CHIP_WIDTH = 85;
+const MIN_YEAR_CHIP_WIDTH = 96;
 
 interface PeriodOptionsProps {
   selectedPeriod: Period | null;

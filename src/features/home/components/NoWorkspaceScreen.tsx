@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SignOutSheet } from '@/src/features/settings/components/SignOutSheet';
+import { SignOutButton } from '@/src/features/settings/components/SignOutButton';
 import { InvitationCard } from '@/src/features/workspaces/components/InvitationCard';
 import { SettingsButton } from '@/src/features/workspaces/components/SettingsButton';
 import { SignedInEmail } from '@/src/features/workspaces/components/SignedInEmail';
@@ -22,7 +22,6 @@ export function NoWorkspaceScreen({ refreshError }: { refreshError: unknown }): 
   const { t } = useTranslation();
   const { unavailable } = useInvitations();
   const refresh = useAsyncAction(useWorkspaceStores().refreshLists);
-  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
   return (
     <Screen header={<ScreenHeader leadingButton="none" action={<SettingsButton />} />}>
@@ -44,13 +43,8 @@ export function NoWorkspaceScreen({ refreshError }: { refreshError: unknown }): 
           isLoading={refresh.isPending}
           onPress={refresh.run}
         />
-        <Button
-          label={t('common.signOut')}
-          variant="text"
-          onPress={() => setIsSignOutSheetOpen(true)}
-        />
+        <SignOutButton />
       </View>
-      <SignOutSheet isOpen={isSignOutSheetOpen} onClose={() => setIsSignOutSheetOpen(false)} />
     </Screen>
   );
 }

@@ -61,6 +61,7 @@ export function UnsentMessageView({ message }: { message: UnsentMessage }): Reac
         title={t('messages.discard.title')}
         message={t('messages.discard.message')}
         confirmLabel={t('common.discard')}
+        cancelLabel={t('common.keep')}
         isDestructive
         onConfirm={() => outbox.getState().removeMessage(id)}
         onClose={() => setIsConfirmingDiscard(false)}

@@ -25,7 +25,7 @@ export function ProfileCard(): ReactNode {
         <Text variant="subheading" numberOfLines={2}>
           {fullName || t('settings.account')}
         </Text>
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>
         <Text variant="label" color="primary" isBold>

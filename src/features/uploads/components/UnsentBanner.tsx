@@ -7,7 +7,7 @@ import { Banner } from '@/src/shared/feedback/Banner';
 import { OfflineBanner } from '@/src/shared/feedback/OfflineBanner';
 import { useIsOffline } from '@/src/shared/hooks/useIsOffline';
 
-/** Counts the firm's unsent documents. It includes the offline notice, so banners do not stack. */
+/** Counts the firm's unsent documents. If all await a network, it replaces the offline notice. */
 export function UnsentBanner({ firmId }: { firmId: string }): ReactNode {
   const { t } = useTranslation();
   const { retryJob } = useUploadQueue();
@@ -21,13 +21,16 @@ export function UnsentBanner({ firmId }: { firmId: string }): ReactNode {
 
   if (jobs.length === 0) return <OfflineBanner />;
   return (
-    <Banner
-      tone="warning"
-      icon={isOffline ? 'cloud-off-outline' : 'cloud-upload-outline'}
-      message={t(isAwaitingNetwork ? 'uploads.unsentOffline' : 'uploads.unsent', {
-        count: jobs.length,
-      })}
-      action={jobs.some(({ state }) => state === 'failed') ? retryAllAction : undefined}
-    />
+    <>
+      {!isAwaitingNetwork && <OfflineBanner />}
+      <Banner
+        tone="warning"
+        icon={isOffline ? 'cloud-off-outline' : 'cloud-upload-outline'}
+        message={t(isAwaitingNetwork ? 'uploads.unsentOffline' : 'uploads.unsent', {
+          count: jobs.length,
+        })}
+        action={jobs.some(({ state }) => state === 'failed') ? retryAllAction : undefined}
+      />
+    </>
   );
 }

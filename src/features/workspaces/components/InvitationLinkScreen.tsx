@@ -18,17 +18,21 @@ import { InvitationSkeleton } from './InvitationSkeleton';
 import { SettingsButton } from './SettingsButton';
 import { SignedInEmail } from './SignedInEmail';
 
-export function InvitationLinkScreen(): ReactNode {
-  const { invitationId } = useLocalSearchParams<{ invitationId: string }>();
+interface InvitationLinkProps {
+  /** Offered when the invitation is for another account. */
+  signOutButton: ReactNode;
+}
 
+export function InvitationLinkScreen(props: InvitationLinkProps): ReactNode {
   return (
     <Screen header={<ScreenHeader leadingButton="close" action={<SettingsButton />} />}>
-      <LinkedInvitation invitationId={invitationId} />
+      <LinkedInvitation {...props} />
     </Screen>
   );
 }
 
-function LinkedInvitation({ invitationId }: { invitationId: string }): ReactNode {
+function LinkedInvitation({ signOutButton }: InvitationLinkProps): ReactNode {
+  const { invitationId } = useLocalSearchParams<{ invitationId: string }>();
   const { t } = useTranslation();
   const api = useApi();
   const workspaces = useWorkspaces();
@@ -49,6 +53,7 @@ function LinkedInvitation({ invitationId }: { invitationId: string }): ReactNode
           message={t('workspaces.wrongAccountMessage')}
         />
         <Button label={t('common.continue')} onPress={navigateBack} />
+        {signOutButton}
       </>
     );
   }
