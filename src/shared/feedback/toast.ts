@@ -23,6 +23,10 @@ export function showToast(
   });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 /** Hides the current toast and drops new ones. Returns the function that allows them again. */
 export function suppressToasts(): () => void {
   isSuppressed = true;

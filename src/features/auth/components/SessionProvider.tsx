@@ -6,6 +6,7 @@ import { SocketContext } from '@/src/api/socket-context';
 import { useServices } from '@/src/device/services';
 import { SessionContext } from '@/src/features/auth/hooks/useSession';
 import type { Session } from '@/src/features/auth/stores/auth-store';
+import { hideToast } from '@/src/shared/feedback/toast';
 
 export function SessionProvider({
   session,
@@ -13,6 +14,9 @@ export function SessionProvider({
 }: PropsWithChildren<{ session: Session }>): ReactNode {
   const { apiUrl } = useServices();
   const [socket] = useState(() => createSocket(apiUrl, session.token));
+
+  // A toast of the previous session can name that user's firm.
+  useEffect(() => hideToast(), []);
 
   useEffect(() => {
     // If the server closed the socket because the session ended, this call gets the 401.

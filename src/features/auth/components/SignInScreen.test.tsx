@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { showToast } from '@/src/shared/feedback/toast';
 import { HttpError } from '@/test/fake-server';
-import { advanceTime, enterText, pressControl, TestApp } from '@/test/test-app';
+import { advanceTime, enterText, pressControl, runAndFlush, TestApp } from '@/test/test-app';
 
 let app: TestApp;
 
@@ -14,6 +15,15 @@ async function requestCode(email = 'sam@example.com') {
   await enterText('Email', email);
   await pressControl('Send code');
 }
+
+it("hides the previous session's toast at sign-in", async () => {
+  await requestCode();
+  await runAndFlush(() => showToast('info', 'New message from Ridgeline Tax'));
+
+  await enterText('6-digit code', '123456');
+
+  expect(screen.queryByText('New message from Ridgeline Tax')).not.toBeOnTheScreen();
+});
 
 describe('email step', () => {
   it('sends the address trimmed and in lower case', async () => {

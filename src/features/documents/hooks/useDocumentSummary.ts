@@ -8,7 +8,7 @@ import { useOnDocumentUploaded } from '@/src/features/uploads/hooks/useUploads';
 import { useAsyncValue } from '@/src/shared/hooks/useAsyncValue';
 import { useOnResume } from '@/src/shared/hooks/useOnResume';
 
-// A batch of uploads causes one reload, not one for each document.
+// A batch of uploads causes a reload at its start and its end, not one for each document.
 const RELOAD_DELAY_MS = 500;
 
 export interface SummaryResult {
@@ -34,7 +34,7 @@ export function useDocumentSummary(
   const summary = useAsyncValue(fetchSummary);
 
   useOnResume(summary.reload);
-  useOnDocumentUploaded(useDebouncedCallback(summary.reload, RELOAD_DELAY_MS));
+  useOnDocumentUploaded(useDebouncedCallback(summary.reload, RELOAD_DELAY_MS, { leading: true }));
 
   return summary;
 }
